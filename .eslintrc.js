@@ -1,0 +1,16 @@
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['dist/', 'data/', '*.generated.ts', 'app/ios/', 'app/android/'],
+  overrides: [
+    {
+      files: ['*.mjs', '*.mts'],
+      parser: '@typescript-eslint/parser',
+      parserOptions: {sourceType: 'module', ecmaVersion: 'latest'},
+    },
+    {
+      files: ['{bin,scripts,server,core,e2e,bench}/**'],
+      env: {node: true, es2022: true},
+    },
+  ],
+};
