@@ -1,0 +1,9 @@
+<adaptive-icon xmlns:android="http://schemas.android.com/apk/res/android">
+    <background android:drawable="@drawable/background_gradient" />
+    <foreground android:drawable="@drawable/ic_launcher_foreground" />
+    <monochrome>
+        <inset
+            android:drawable="@drawable/ic_notification"
+            android:inset="22%" />
+    </monochrome>
+</adaptive-icon>

@@ -1,0 +1,5 @@
+<resources>
+    <color name="navy">#133E87</color>
+    <color name="amber">#F0A500</color>
+    <color name="sky">#B1F0F7</color>
+</resources>
