@@ -1,0 +1,44 @@
+// Where the app, its packages and the checks' output lie.
+import {existsSync, readFileSync} from 'node:fs';
+import {createRequire} from 'node:module';
+import path from 'node:path';
+import {fileURLToPath} from 'node:url';
+
+export const PLATFORMS = ['android', 'ios'];
+
+const ROOT_DIR = fileURLToPath(new URL('../..', import.meta.url));
+export const APP_DIR = path.join(ROOT_DIR, 'app');
+export const OUT_DIR = path.join(APP_DIR, 'build', 'phones');
+
+export const fromRoot = file => path.relative(ROOT_DIR, file);
+
+export const outputsOf = platform => {
+  const dir = path.join(OUT_DIR, platform);
+  return {
+    dir,
+    bundle: path.join(dir, 'index.bundle'),
+    sourceMap: path.join(dir, 'index.bundle.map'),
+    bytecode: path.join(dir, 'index.hbc'),
+    assets: path.join(dir, 'assets'),
+    codegen: path.join(dir, 'codegen'),
+  };
+};
+
+export const readJson = file => JSON.parse(readFileSync(file, 'utf8'));
+
+export const manifestOf = dir => readJson(path.join(dir, 'package.json'));
+
+/** Searches as Node does, since a package's `exports` may hide its package.json from `resolve`. */
+export const packageDir = name => {
+  const dir = createRequire(path.join(APP_DIR, 'package.json'))
+    .resolve.paths(name)
+    .map(modules => path.join(modules, name))
+    .find(candidate => existsSync(candidate));
+  if (!dir) {
+    throw new Error(`${name} is not installed. Run npm ci.`);
+  }
+  return dir;
+};
+
+export const dependencyDirs = () =>
+  Object.keys(manifestOf(APP_DIR).dependencies).map(packageDir);
