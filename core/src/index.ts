@@ -19,3 +19,17 @@ export * from './input/geofence';
 export * from './input/instant';
 export * from './input/invite';
 export * from './input/tracker';
+export * from './input/report';
+export * from './input/traccar';
+
+export * from './schedule/deadlines';
+export * from './schedule/monitoring';
+export {isTimeZone} from './schedule/zone';
+
+export * from './rules/geofence';
+export * from './rules/judge';
+export * from './rules/preview';
+export type {LateRing} from './rules/ringing';
+export * from './rules/state';
+export * from './rules/thresholds';
+export * from './rules/timers';

@@ -57,7 +57,11 @@ export function geofenceStatus(
     : {kind: lastState, since: stateSince};
 }
 
-export type Whereabouts = {geofence: Geofence; seenAt: Timestamp; stale: boolean};
+export type Whereabouts = {
+  geofence: Geofence;
+  seenAt: Timestamp;
+  stale: boolean;
+};
 
 /** The geofence for "At School" or "Last seen at School": freshest, then smallest. */
 export function whereabouts(

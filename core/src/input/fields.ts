@@ -4,7 +4,7 @@ import * as v from 'valibot';
 
 export const text = v.string('must be text');
 export const flag = v.boolean('must be true or false');
-export const uuid = v.pipe(text, v.uuid('must be an id'));
+export const uuid = v.pipe(text, v.uuid('must be an id'), v.toLowerCase());
 
 export const object = <Entries extends v.ObjectEntries>(entries: Entries) =>
   v.object(entries, issue =>
@@ -23,7 +23,7 @@ export const numberBetween = (min: number, max: number) => {
   const message = `must be a number from ${min} to ${max}`;
   return v.pipe(
     v.union([v.number(), v.string()], message),
-    v.transform(numberFromText),
+    v.transform(value => numberFromText(value)),
     v.number(message),
     v.minValue(min, message),
     v.maxValue(max, message),

@@ -1,9 +1,5 @@
 import * as v from 'valibot';
-import {
-  BATTERY_THRESHOLD,
-  CHILD_NAME_LENGTH,
-  SPEED_LIMIT_KMH,
-} from '../limits';
+import {BATTERY_THRESHOLD, CHILD_NAME_LENGTH, SPEED_LIMIT_KMH} from '../limits';
 import {
   flag,
   integerBetween,

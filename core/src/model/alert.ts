@@ -3,12 +3,7 @@ import type {Crossing} from './geofence';
 import type {Timestamp} from './time';
 
 export type AlertType =
-  | Crossing
-  | 'geofence_absent'
-  | 'sos'
-  | 'speed'
-  | 'battery'
-  | 'offline';
+  Crossing | 'geofence_absent' | 'sos' | 'speed' | 'battery' | 'offline';
 
 export type Absence = 'elsewhere' | 'no_fresh_fix';
 

@@ -25,7 +25,6 @@ export const ERROR_STATUS = {
   invalid_invite: 404,
   email_taken: 409,
   already_owned: 409,
-  already_member: 409,
   limit_reached: 409,
   too_large: 413,
   unsupported_type: 415,
