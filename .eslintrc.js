@@ -1,8 +1,15 @@
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['dist/', 'data/', '*.generated.ts', 'app/ios/', 'app/android/'],
+  ignorePatterns: [
+    'dist/',
+    'data/',
+    '*.generated.ts',
+    'app/ios/',
+    'app/android/',
+  ],
   overrides: [
+    {files: ['*.js'], parserOptions: {requireConfigFile: false}},
     {
       files: ['*.mjs', '*.mts'],
       parser: '@typescript-eslint/parser',

@@ -1,0 +1,70 @@
+import {createHash, randomBytes} from 'node:crypto';
+import {DAY_MS, HOUR_MS} from '@child-gps-tracker/core';
+import type {Db} from '../database/schema';
+
+export type ActiveSession = {id: string; userId: string};
+
+const UNUSED_LIFETIME_MS = 90 * DAY_MS;
+/** Noting every use would turn every read into a write. */
+const NOTE_USE_EVERY_MS = HOUR_MS;
+
+const hashOf = (token: string) => createHash('sha256').update(token).digest();
+
+export async function startSession(
+  db: Db,
+  userId: string,
+  now: number,
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insertInto('session')
+    .values({tokenHash: hashOf(token), userId, lastUsedAt: new Date(now)})
+    .execute();
+  return token;
+}
+
+export async function findSession(
+  db: Db,
+  token: string,
+  now: number,
+): Promise<ActiveSession | undefined> {
+  const session = await db
+    .selectFrom('session')
+    .select(['id', 'userId', 'lastUsedAt'])
+    .where('tokenHash', '=', hashOf(token))
+    .where('lastUsedAt', '>', new Date(now - UNUSED_LIFETIME_MS))
+    .executeTakeFirst();
+  if (session && now - session.lastUsedAt.getTime() > NOTE_USE_EVERY_MS) {
+    await db
+      .updateTable('session')
+      .set({lastUsedAt: new Date(now)})
+      .where('id', '=', session.id)
+      .execute();
+  }
+  return session;
+}
+
+export const sessionExists = async (db: Db, id: string) =>
+  Boolean(
+    await db
+      .selectFrom('session')
+      .select('id')
+      .where('id', '=', id)
+      .executeTakeFirst(),
+  );
+
+export const endSession = (db: Db, id: string) =>
+  db.deleteFrom('session').where('id', '=', id).execute();
+
+export const endSessionsOf = (db: Db, userId: string, exceptId?: string) =>
+  db
+    .deleteFrom('session')
+    .where('userId', '=', userId)
+    .where('id', 'is distinct from', exceptId ?? null)
+    .execute();
+
+export const endUnusedSessions = (db: Db, now: number) =>
+  db
+    .deleteFrom('session')
+    .where('lastUsedAt', '<=', new Date(now - UNUSED_LIFETIME_MS))
+    .execute();

@@ -1,0 +1,49 @@
+import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
+import pg from 'pg';
+import type {Db} from './schema';
+
+/** How to reach a database, be it PostgreSQL or the embedded one. */
+export type Address = pg.ClientConfig;
+
+const types = new pg.TypeOverrides();
+// Counts and revisions stay far below 2^53.
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+export const clientConfig = (address: Address): pg.ClientConfig => ({
+  types,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  connectionTimeoutMillis: 10_000,
+  // A frozen process must not keep its trackers locked against the others.
+  idle_in_transaction_session_timeout: 10_000,
+  ...address,
+});
+
+export function connect(address: Address, connections: number): Db {
+  const pool = new pg.Pool({...clientConfig(address), max: connections});
+  // A lost connection fails its query and leaves the pool. Unheard, the same
+  // event would also end the process.
+  const ignore = () => {};
+  pool.on('error', ignore).on('connect', client => client.on('error', ignore));
+  return new Kysely({
+    dialect: new PostgresDialect({pool}),
+    plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
+  });
+}
+
+/** Connection, resources, shutdown, I/O, deadlock, a read-only standby, no access. */
+const OUTAGE_CODES = /^(08|53|57|58|40|25006|25P03|55P03|28|3D|XX)/;
+
+/** True if trying again later may work: the fault is not the request's. */
+export function isOutage(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) {
+    return OUTAGE_CODES.test(error.code ?? '');
+  }
+  // The driver gives no code for a connection that was lost or timed out.
+  return (
+    error instanceof AggregateError ||
+    (error instanceof Error &&
+      ('syscall' in error ||
+        /connection|timeout exceeded/i.test(error.message)))
+  );
+}

@@ -1,0 +1,85 @@
+import {
+  toTimestamp,
+  type Position,
+  type TimedFix,
+} from '@child-gps-tracker/core';
+import {sql, type RawBuilder} from 'kysely';
+import type {Db} from '../database/schema';
+
+/** `from` is included, `to` is not. */
+export type Range = {from: number; to: number};
+
+// Thousands of rows travel as one packed value, several times faster than as
+// rows of text. Times are microseconds since 2000, and -1 stands for null.
+const POSTGRES_EPOCH_MS = Date.UTC(2000, 0, 1);
+
+const FIX = {
+  bytes: 28,
+  columns: sql`timestamptz_send(recorded_at) || float8send(lat) || float8send(lng)
+    || float4send(coalesce(accuracy_m, -1))`,
+};
+const POSITION = {
+  bytes: FIX.bytes + 14,
+  columns: sql`${FIX.columns} || timestamptz_send(received_at)
+    || float4send(coalesce(speed_kmh, -1)) || int2send(coalesce(battery, -1::smallint))`,
+};
+
+const timeAt = (view: DataView, offset: number) =>
+  POSTGRES_EPOCH_MS +
+  Math.round(
+    (view.getInt32(offset) * 2 ** 32 + view.getUint32(offset + 4)) / 1000,
+  );
+
+// Single precision holds about seven digits; the rest is noise.
+const known = (value: number) =>
+  value < 0 ? null : Math.round(value * 100) / 100;
+
+const unpackFix = (view: DataView, offset: number): TimedFix => ({
+  at: timeAt(view, offset),
+  lat: view.getFloat64(offset + 8),
+  lng: view.getFloat64(offset + 16),
+  accuracyM: known(view.getFloat32(offset + 24)),
+});
+
+async function readPacked<Item>(
+  db: Db,
+  trackerId: string,
+  {from, to}: Range,
+  layout: {bytes: number; columns: RawBuilder<unknown>},
+  unpack: (view: DataView, offset: number) => Item,
+): Promise<Item[]> {
+  const {rows} = await sql<{packed: Buffer | null}>`
+    select string_agg(${layout.columns}, '' order by recorded_at) as packed from position
+    where tracker_id = ${trackerId}
+      and recorded_at >= ${new Date(from)} and recorded_at < ${new Date(to)}`.execute(
+    db,
+  );
+  const packed = rows[0]?.packed ?? Buffer.alloc(0);
+  const view = new DataView(packed.buffer, packed.byteOffset, packed.length);
+  return Array.from({length: packed.length / layout.bytes}, (_, i) =>
+    unpack(view, i * layout.bytes),
+  );
+}
+
+/** Oldest first. */
+export const readFixes = (db: Db, trackerId: string, range: Range) =>
+  readPacked(db, trackerId, range, FIX, unpackFix);
+
+/** Oldest first. */
+export const readPositions = (db: Db, trackerId: string, range: Range) =>
+  readPacked(db, trackerId, range, POSITION, (view, offset): Position => {
+    const {at, lat, lng, accuracyM} = unpackFix(view, offset);
+    const rest = offset + FIX.bytes;
+    return {
+      // A tracker has one position for each time, so no column is spent on an id.
+      id: at,
+      trackerId,
+      lat,
+      lng,
+      accuracyM,
+      speedKmh: known(view.getFloat32(rest + 8)),
+      battery: known(view.getInt16(rest + 12)),
+      recordedAt: toTimestamp(at),
+      receivedAt: toTimestamp(timeAt(view, rest)),
+    };
+  });

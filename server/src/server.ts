@@ -1,0 +1,79 @@
+import type {AddressInfo} from 'node:net';
+import {HOUR_MS, SECOND_MS} from '@child-gps-tracker/core';
+import {argon2Passwords, type Passwords} from './accounts/passwords';
+import {connect} from './database/connect';
+import {listen} from './database/notices';
+import {openDatabase} from './database/open';
+import {CommandError} from './errors';
+import {buildApp} from './http/app';
+import {IngestQueue} from './ingest/queue';
+import {Recorder} from './ingest/recorder';
+import type {Clock, Services} from './services';
+import type {Settings} from './settings';
+import {Hub} from './stream/hub';
+import {raiseTimedAlerts} from './timers/alerts';
+import {repeat} from './timers/repeat';
+import {deleteExpired} from './timers/retention';
+
+/** What tests replace. No setting reaches any of it. */
+export type Parts = {clock?: Clock; passwords?: Passwords; inMemory?: boolean};
+
+const CLOSE_PATIENCE_MS = 5000;
+
+export function urlOf({host, port}: Pick<Settings, 'host' | 'port'>): string {
+  const reachable = ['0.0.0.0', '::'].includes(host) ? '127.0.0.1' : host;
+  return `http://${reachable.includes(':') ? `[${reachable}]` : reachable}:${port}`;
+}
+
+export async function startServer(
+  settings: Settings,
+  {clock = Date.now, passwords = argon2Passwords, inMemory}: Parts = {},
+) {
+  const database = await openDatabase(settings, {inMemory});
+  const {db, address} = database;
+  // Connections of their own, so that busy readers cannot keep an SOS waiting.
+  const alertsDb = connect(address, 3);
+  const recorder = new Recorder(alertsDb);
+  const hub = new Hub({db: alertsDb, clock});
+  const ingest = new IngestQueue(recorder);
+  const services: Services = {settings, db, clock, passwords, ingest, hub};
+  const app = await buildApp(services);
+  const stopListening = await listen(address, hub);
+
+  const jobs = {
+    streams: () => hub.tick(),
+    alerts: () => raiseTimedAlerts(alertsDb, recorder, clock()),
+    retention: () => deleteExpired(db, clock()),
+  };
+  const timers = [
+    repeat('stream timers', 100, jobs.streams),
+    repeat('timed alerts', SECOND_MS, jobs.alerts),
+    repeat('retention', HOUR_MS, jobs.retention),
+  ];
+
+  async function close() {
+    // This ends the open streams, which Fastify would wait on for ever.
+    stopListening();
+    const patience = setTimeout(
+      () => app.server.closeAllConnections(),
+      CLOSE_PATIENCE_MS,
+    );
+    await Promise.all([app.close(), ...timers.map(stop => stop())]);
+    clearTimeout(patience);
+    await alertsDb.destroy();
+    await database.close();
+  }
+
+  try {
+    await app.listen({host: settings.host, port: settings.port, backlog: 4096});
+  } catch (error) {
+    await close();
+    throw new CommandError(
+      `Cannot listen on ${urlOf(settings)}: ${(error as Error).message}. Check HOST and PORT.`,
+    );
+  }
+  const {port} = app.server.address() as AddressInfo;
+  return {url: urlOf({...settings, port}), app, services, jobs, close};
+}
+
+export type Server = Awaited<ReturnType<typeof startServer>>;

@@ -1,0 +1,51 @@
+import {readReport} from '@child-gps-tracker/core';
+import {startServer} from '../../src/server';
+import {readSettings} from '../../src/settings';
+import {clientOf} from './client';
+import {newPlace} from './place';
+
+/** The spec's stand-in signs anyone in. Only test code can hand this to a server. */
+export const anyPassword = {hash: async () => '', verify: async () => true};
+
+/** A clock that stands still until it is moved. */
+export function stoppedClock(start) {
+  let now = new Date(start).getTime();
+  return Object.assign(() => now, {
+    advance: ms => (now += ms),
+    set: time => (now = new Date(time).getTime()),
+  });
+}
+
+/**
+ * The real server in this process, on an in-memory database. Given a `place`,
+ * it keeps its data there instead, so that it can be started again.
+ */
+export async function startStandIn({
+  env,
+  place,
+  clock = Date.now,
+  passwords,
+} = {}) {
+  const home = place ?? (await newPlace());
+  const server = await startServer(readSettings({...home.env, ...env}), {
+    clock,
+    passwords,
+    inMemory: !place,
+  });
+  return {
+    ...server,
+    ...clientOf(server.url, clock),
+    env: home.env,
+    ingest: point =>
+      server.services.ingest.submit({
+        report: readReport(point),
+        arrivedAt: clock(),
+      }),
+    async close() {
+      await server.close();
+      if (!place) {
+        await home.remove();
+      }
+    },
+  };
+}
