@@ -9,6 +9,8 @@ export type ServerConfig = {
   /** Plain text. */
   attribution: string;
   signup: 'open' | 'closed';
+  /** For the zone picker: phones cannot list them. */
+  timeZones: string[];
 };
 
 export type Place = LatLng & {label: string};

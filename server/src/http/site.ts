@@ -65,6 +65,7 @@ export async function siteRoutes(app: Api, {settings, db}: Services) {
       tileUrl: settings.tileUrl,
       attribution: settings.attribution,
       signup: settings.signup,
+      timeZones: Intl.supportedValuesOf('timeZone'),
     }),
   );
 
