@@ -3,7 +3,7 @@ import {once} from 'node:events';
 import {fileURLToPath} from 'node:url';
 import {clientOf} from './client';
 
-const COMMAND = fileURLToPath(
+export const COMMAND = fileURLToPath(
   new URL('../../../bin/child-gps-tracker.mjs', import.meta.url),
 );
 
