@@ -1,4 +1,5 @@
 import {Command} from 'commander';
+import type {ReplayOptions} from './commands/replay';
 import {ingestKeyOf} from './dataDir';
 import {CommandError} from './errors';
 import {readSettings} from './settings';
@@ -38,6 +39,43 @@ program
   )
   .action(async (id: string) =>
     (await import('./commands/accounts')).releaseDevice(settings(), id),
+  );
+
+program
+  .command('replay <FILE>')
+  .description('post a GPX or CSV recording to a running server, as of now')
+  .option('--device <ID>', 'the 15-digit ID of a tracker added in the app')
+  .option('--pace <TIMES>', 'how many times faster than recorded', '10')
+  .option('--url <URL>', "the server's address (default: from HOST and PORT)")
+  .option('--dry-run', 'print the points as read, and post nothing')
+  .action(async (file: string, options: ReplayOptions) =>
+    (await import('./commands/replay')).replay(settings(), file, options),
+  );
+
+program
+  .command('demo')
+  .description('serve a throwaway account with a simulated school run')
+  .action(async () => (await import('./commands/demo')).demo(settings()));
+
+program
+  .command('import-places <FILE>')
+  .description('import addresses from an OpenStreetMap .osm.pbf extract')
+  .action(async (file: string) =>
+    (await import('./commands/importPlaces')).importPlaces(settings(), file),
+  );
+
+program
+  .command('backup <FILE>')
+  .description('write all data to a new file, even while the server runs')
+  .action(async (file: string) =>
+    (await import('./commands/backup')).backup(settings(), file),
+  );
+
+program
+  .command('restore <FILE>')
+  .description('fill an empty database from a backup')
+  .action(async (file: string) =>
+    (await import('./commands/backup')).restore(settings(), file),
   );
 
 program.parseAsync().catch(error => {

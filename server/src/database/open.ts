@@ -19,6 +19,8 @@ export type OpenOptions = {
   share?: boolean;
   /** Keeps the embedded database off the disk. No setting reaches this. */
   inMemory?: boolean;
+  /** Neither migrates nor vacuums: a restore makes the tables itself. */
+  untouched?: boolean;
 };
 
 async function reach({dataDir, databaseUrl}: Where, options: OpenOptions) {
@@ -51,14 +53,16 @@ export async function openDatabase(
 ): Promise<Database> {
   const {address, stop} = await reach(where, options);
   const db = connect(address, 10);
-  const stopUpkeep = stop && startUpkeep(db);
+  const stopUpkeep = stop && !options.untouched ? startUpkeep(db) : undefined;
   const close = async () => {
     stopUpkeep?.();
     await db.destroy();
     await stop?.();
   };
   try {
-    await migrate(db);
+    if (!options.untouched) {
+      await migrate(db);
+    }
   } catch (error) {
     await close();
     throw isOutage(error)

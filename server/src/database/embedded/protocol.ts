@@ -21,6 +21,10 @@ export function splitMessages(bytes: Buffer): {
   return {messages, rest: bytes.subarray(start)};
 }
 
+/** The first few words of a simple query. */
+export const openingWords = (message: Buffer) =>
+  message.toString('latin1', 5, 80).split(' ');
+
 function compose(type: string, body: string): Buffer {
   const bytes = Buffer.from(`${type}size${body}`);
   bytes.writeUInt32BE(bytes.length - 1, 1);
