@@ -11,7 +11,8 @@ export const object = <Entries extends v.ObjectEntries>(entries: Entries) =>
     issue.expected === 'Object' ? 'must be a JSON object' : 'is required',
   );
 
-const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+// No two parts may match the same digits, or a long text takes seconds to refuse.
+const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 
 /** Query strings, and some tracker clouds, send numbers as text. */
 export const numberFromText = (value: unknown): unknown =>

@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import {EARLIEST_TIME} from '../rules/clock';
-import {numberFromText, object} from './fields';
+import {numberBetween, numberFromText, object} from './fields';
 import {instant} from './instant';
 import {readReport, type Report} from './report';
 import {deviceId} from './tracker';
 
 const KMH_PER_KNOT = 1.852;
+const percentage = numberBetween(0, 100);
 
 // Left unread here, so that `readReport` alone decides what an SOS may get wrong.
 const anything = v.optional(v.unknown());
@@ -46,7 +47,8 @@ export function readTraccarReport(body: unknown, arrivedAt: number): Report {
     lng: hasFix ? position.longitude : null,
     accuracyM: position.accuracy,
     speedKmh: typeof knots === 'number' ? knots * KMH_PER_KNOT : knots,
-    battery: batteryLevel,
+    // Traccar passes on whatever the device said, which must not cost the position.
+    battery: v.is(percentage, batteryLevel) ? batteryLevel : null,
     recordedAt: neverFixed ? arrivedAt : position.fixTime,
     sos: typeof alarm === 'string' && /(^|,)\s*sos\s*(,|$)/i.test(alarm),
   });

@@ -12,9 +12,15 @@ export type ClockReading =
 
 /**
  * The time to judge a point by. A time in the future must not be believed:
- * every later point would count as late, and the marker would freeze.
+ * every later point would count as late, and the marker would freeze. Nor may
+ * the arrival time that replaces it fall before `lastFixAt`, which can itself
+ * be a little ahead.
  */
-export function readClock(recordedAt: number, arrivedAt: number): ClockReading {
+export function readClock(
+  recordedAt: number,
+  arrivedAt: number,
+  lastFixAt = 0,
+): ClockReading {
   const rolledOver = Math.abs(recordedAt + ROLLOVER_MS - arrivedAt) <= DAY_MS;
   const time = rolledOver ? recordedAt + ROLLOVER_MS : recordedAt;
   if (time < EARLIEST_TIME || time - arrivedAt > DAY_MS) {
@@ -22,7 +28,7 @@ export function readClock(recordedAt: number, arrivedAt: number): ClockReading {
   }
   const isAhead = time - arrivedAt >= TOLERATED_LEAD_MS;
   return {
-    time: isAhead ? arrivedAt : time,
+    time: isAhead ? Math.max(arrivedAt, lastFixAt) : time,
     fault: rolledOver ? 'rollover' : isAhead ? 'ahead' : null,
   };
 }

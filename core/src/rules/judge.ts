@@ -108,7 +108,9 @@ export function judgeReport(
     refusal: null,
   };
   const clock =
-    report.recordedAt === null ? null : readClock(report.recordedAt, now);
+    report.recordedAt === null
+      ? null
+      : readClock(report.recordedAt, now, before.lastFix?.at);
   const at = clock?.time ?? null;
   const isInherited = at !== null && at < (before.ownedSince ?? 0);
   const fix =

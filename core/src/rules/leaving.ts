@@ -9,7 +9,8 @@ const LONG_RUN = {points: 6, beyondM: 80};
 export function extendRun(run: Step[], step: Step): Step[] {
   const last = run[run.length - 1];
   if (last?.at === step.at) {
-    return run;
+    // Sent again, perhaps corrected: it counts once, as last sent.
+    return extendRun(run.slice(0, -1), step);
   }
   return last && step.beyondM > last.beyondM
     ? [...run.slice(1 - LONG_RUN.points), step]

@@ -1,6 +1,6 @@
 import type {AlertSettingChange} from '../input/tracker';
 
-const SLOW_SHARE = 0.8;
+const SLOW_PERCENT = 80;
 const SLOW_POINTS_TO_REARM = 2;
 const CHARGE_TO_REARM = 5;
 
@@ -23,7 +23,8 @@ export function watchSpeed(state: Thresholds, speedKmh: number | null): Step {
       ? {change: {speedArmed: false, slowPoints: 0}, fires: true}
       : NOTHING;
   }
-  const isSlow = speedKmh / state.speedLimitKmh < SLOW_SHARE;
+  // Whole numbers until the last step, so that exactly 80% is not rounded below it.
+  const isSlow = speedKmh < (state.speedLimitKmh * SLOW_PERCENT) / 100;
   const slowPoints = isSlow ? state.slowPoints + 1 : 0;
   const speedArmed = slowPoints >= SLOW_POINTS_TO_REARM;
   return {change: {speedArmed, slowPoints}, fires: false};

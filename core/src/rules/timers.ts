@@ -1,4 +1,5 @@
 import {DAY_MS} from '../durations';
+import type {GeofenceSettings} from '../input/geofence';
 import {OFFLINE_AFTER_MS} from '../limits';
 import {deadlinesBetween, nextDeadline} from '../schedule/deadlines';
 import {absenceLooksFrom, judgeAbsence} from './absence';
@@ -39,6 +40,28 @@ export function nextTimerAt({
     deadlineAt ?? Infinity,
   );
   return at === Infinity ? null : at;
+}
+
+/** An edit neither loses a deadline that is due, nor revives one that was judged. */
+export function deadlineAfterEdit(
+  {settings: before, deadlineAt}: WatchedGeofence,
+  after: GeofenceSettings,
+  now: number,
+): number | null {
+  const next = nextDeadline(after, now)?.at ?? null;
+  if (deadlineAt === null) {
+    return next;
+  }
+  if (deadlineAt <= now) {
+    const isKept = nextDeadline(after, deadlineAt - 1)?.at === deadlineAt;
+    return isKept ? deadlineAt : next;
+  }
+  // The timer may have run while this edit waited, or on a clock ahead of ours.
+  const wasJudged =
+    next !== null &&
+    next < deadlineAt &&
+    next === nextDeadline(before, now)?.at;
+  return wasJudged ? (nextDeadline(after, next)?.at ?? null) : next;
 }
 
 /** The rules that need no incoming point: late rings, expected-by and offline. */

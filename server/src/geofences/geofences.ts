@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {
+  deadlineAfterEdit,
   GeofenceSchema,
   isTimeZone,
   MAX_GEOFENCES,
@@ -78,19 +79,6 @@ export async function createGeofence(
     .returningAll()
     .executeTakeFirstOrThrow();
   return toGeofence(row, lastFixAt, now);
-}
-
-/** A deadline that is due but not yet judged survives an edit that leaves it in place. */
-function deadlineAfterEdit(
-  {deadlineAt}: WatchedGeofence,
-  settings: GeofenceSettings,
-  now: number,
-) {
-  const isStillOwed =
-    deadlineAt !== null &&
-    deadlineAt <= now &&
-    nextDeadline(settings, deadlineAt - 1)?.at === deadlineAt;
-  return isStillOwed ? deadlineAt : (nextDeadline(settings, now)?.at ?? null);
 }
 
 export async function changeGeofence(
