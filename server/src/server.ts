@@ -1,6 +1,7 @@
 import type {AddressInfo} from 'node:net';
 import {HOUR_MS, SECOND_MS} from '@child-gps-tracker/core';
 import {argon2Passwords, type Passwords} from './accounts/passwords';
+import {noteUse} from './accounts/sessions';
 import {connect} from './database/connect';
 import {listen} from './database/notices';
 import {openDatabase} from './database/open';
@@ -19,6 +20,7 @@ import {deleteExpired} from './timers/retention';
 export type Parts = {clock?: Clock; passwords?: Passwords; inMemory?: boolean};
 
 const CLOSE_PATIENCE_MS = 5000;
+const DATABASE_PATIENCE_MS = 20_000;
 
 export function urlOf({host, port}: Pick<Settings, 'host' | 'port'>): string {
   const reachable = ['0.0.0.0', '::'].includes(host) ? '127.0.0.1' : host;
@@ -32,18 +34,29 @@ export async function startServer(
   const database = await openDatabase(settings, {inMemory});
   const {db, address} = database;
   // Connections of their own, so that busy readers cannot keep an SOS waiting.
-  const alertsDb = connect(address, 3);
+  const alertsDb = connect(address, 3, {patienceMs: DATABASE_PATIENCE_MS});
   const recorder = new Recorder(alertsDb);
   const hub = new Hub({db: alertsDb, clock});
   const ingest = new IngestQueue(recorder);
   const services: Services = {settings, db, clock, passwords, ingest, hub};
-  const app = await buildApp(services);
+  const closeDatabase = async () => {
+    await alertsDb.destroy();
+    await database.close();
+  };
+  const app = await buildApp(services).catch(async error => {
+    await closeDatabase();
+    throw error;
+  });
   const stopListening = await listen(address, hub);
 
   const jobs = {
     streams: () => hub.tick(),
     alerts: () => raiseTimedAlerts(alertsDb, recorder, clock()),
-    retention: () => deleteExpired(db, clock()),
+    async retention() {
+      // A phone in the background may hold one stream, and ask for nothing else.
+      await noteUse(db, hub.sessionIds, clock());
+      await deleteExpired(db, clock());
+    },
   };
   const timers = [
     repeat('stream timers', 100, jobs.streams),
@@ -60,8 +73,7 @@ export async function startServer(
     );
     await Promise.all([app.close(), ...timers.map(stop => stop())]);
     clearTimeout(patience);
-    await alertsDb.destroy();
-    await database.close();
+    await closeDatabase();
   }
 
   try {

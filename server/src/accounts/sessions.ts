@@ -1,5 +1,6 @@
 import {createHash, randomBytes} from 'node:crypto';
 import {DAY_MS, HOUR_MS} from '@child-gps-tracker/core';
+import {sql} from 'kysely';
 import type {Db} from '../database/schema';
 
 export type ActiveSession = {id: string; userId: string};
@@ -23,6 +24,13 @@ export async function startSession(
   return token;
 }
 
+export const noteUse = (db: Db, ids: string[], now: number) =>
+  db
+    .updateTable('session')
+    .set({lastUsedAt: new Date(now)})
+    .where('id', '=', sql<string>`any(${ids}::uuid[])`)
+    .execute();
+
 export async function findSession(
   db: Db,
   token: string,
@@ -35,11 +43,7 @@ export async function findSession(
     .where('lastUsedAt', '>', new Date(now - UNUSED_LIFETIME_MS))
     .executeTakeFirst();
   if (session && now - session.lastUsedAt.getTime() > NOTE_USE_EVERY_MS) {
-    await db
-      .updateTable('session')
-      .set({lastUsedAt: new Date(now)})
-      .where('id', '=', session.id)
-      .execute();
+    await noteUse(db, [session.id], now);
   }
   return session;
 }

@@ -1,3 +1,4 @@
+import type {Socket} from 'node:net';
 import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
 import pg from 'pg';
 import type {Db} from './schema';
@@ -19,12 +20,36 @@ export const clientConfig = (address: Address): pg.ClientConfig => ({
   ...address,
 });
 
-export function connect(address: Address, connections: number): Db {
+/**
+ * A database that has frozen, or been cut off, closes no connection. The
+ * driver's own timeout would hand the connection on with its transaction open.
+ */
+function hangUpOnSilence(pool: pg.Pool, patienceMs: number) {
+  const socketOf = (client: pg.PoolClient) =>
+    (client as unknown as pg.Client).connection.stream as Socket;
+  pool
+    .on('connect', client => {
+      const socket = socketOf(client);
+      socket.on('timeout', () => socket.destroy());
+    })
+    .on('acquire', client => socketOf(client).setTimeout(patienceMs))
+    .on('release', (_error, client) => socketOf(client).setTimeout(0));
+}
+
+/** Without `patienceMs`, a statement may take as long as it needs. */
+export function connect(
+  address: Address,
+  connections: number,
+  {patienceMs}: {patienceMs?: number} = {},
+): Db {
   const pool = new pg.Pool({...clientConfig(address), max: connections});
   // A lost connection fails its query and leaves the pool. Unheard, the same
   // event would also end the process.
   const ignore = () => {};
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));
+  if (patienceMs) {
+    hangUpOnSilence(pool, patienceMs);
+  }
   return new Kysely({
     dialect: new PostgresDialect({pool}),
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],

@@ -70,7 +70,9 @@ export async function listen(address: Address, listener: Listener) {
     );
     hangUp = lose;
     client.on('error', lose).on('notification', ({payload = ''}) => {
-      listener.onNotice(JSON.parse(payload) as Notice);
+      if (!isLost) {
+        listener.onNotice(JSON.parse(payload) as Notice);
+      }
     });
     try {
       await client.connect();

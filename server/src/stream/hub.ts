@@ -41,6 +41,10 @@ export class Hub implements Listener {
   onDeaf(): void {
     this.isListening = false;
     this.dropAll();
+    // Nobody is left to tell, and the database may be closing.
+    this.notices = [];
+    this.outbox = new Outbox();
+    this.hasNewAlerts = false;
   }
 
   open(stream: Stream): void {
@@ -52,10 +56,15 @@ export class Hub implements Listener {
     this.audience.drop(stream);
   }
 
+  get sessionIds(): string[] {
+    return [...this.audience.all].map(({request}) => request.session.id);
+  }
+
   /** Sends heartbeats, and the tracker updates whose ten seconds have ended. */
   tick(): void {
     const now = this.services.clock();
     for (const stream of this.audience.all) {
+      stream.dropIfStalled(now);
       stream.beatIfDue(now);
       stream.throttle
         .release(now)

@@ -35,9 +35,11 @@ export function streamRoutes(app: Api, {db, hub, clock}: Services): void {
     async (request, reply) => {
       const lastEventId = request.headers['last-event-id'];
       // Fixed before the answer begins, so that any alert raised after that is sent.
-      const cursor = lastEventId
-        ? cursorFrom(lastEventId)
-        : await latestRevision(db);
+      // A cursor from the future, as after a failover, would hide new alerts.
+      const cursor = Math.min(
+        lastEventId ? cursorFrom(lastEventId) : Infinity,
+        await latestRevision(db),
+      );
       if (!hub.isListening) {
         throw new ApiError(
           'unavailable',

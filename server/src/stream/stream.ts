@@ -8,8 +8,12 @@ import type {ActiveSession} from '../accounts/sessions';
 import {Throttle} from './throttle';
 
 const HEARTBEAT_MS = 45_000;
-/** A client this far behind has stopped reading. It can reconnect and be replayed to. */
-const MAX_UNREAD_BYTES = 1024 * 1024;
+/**
+ * A client that stays this far behind has stopped reading. It can reconnect and
+ * be replayed to. Size alone does not tell: many trackers may fall due at once.
+ */
+const STALLED = {bytes: 1024 * 1024, forMs: 10_000};
+const MAX_UNREAD_BYTES = 16 * STALLED.bytes;
 
 export type StreamRequest = {
   session: ActiveSession;
@@ -27,6 +31,7 @@ export class Stream {
   /** False until it has been sent all that it missed. */
   isLive = false;
   cursor: number;
+  private behindSince: number | null = null;
 
   constructor(
     private readonly response: ServerResponse,
@@ -62,6 +67,14 @@ export class Stream {
     if (alert.revision > this.cursor) {
       this.cursor = alert.revision;
       this.send('alert', alert, alert.revision);
+    }
+  }
+
+  dropIfStalled(now: number): void {
+    const isBehind = this.response.writableLength > STALLED.bytes;
+    this.behindSince = isBehind ? (this.behindSince ?? now) : null;
+    if (now - (this.behindSince ?? now) >= STALLED.forMs) {
+      this.response.destroy();
     }
   }
 
