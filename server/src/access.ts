@@ -7,6 +7,10 @@ import type {Services} from './services';
 /** One user's transaction, in which the database shows only what is theirs. */
 export type UserScope = {db: Db; userId: string; now: number};
 
+/** Tells the triggers of this transaction the server's time. */
+export const passClock = (now: number) =>
+  sql`set_config('app.now', ${toTimestamp(now)}, true)`;
+
 export function asUser<Result>(
   services: Pick<Services, 'db' | 'clock'>,
   userId: string,
@@ -14,9 +18,13 @@ export function asUser<Result>(
 ): Promise<Result> {
   return services.db.transaction().execute(async db => {
     const now = services.clock();
-    await sql`select set_config('role', 'child_gps_member', true),
-      set_config('app.user_id', ${userId}, true),
-      set_config('app.now', ${toTimestamp(now)}, true)`.execute(db);
+    // Under another role, "$user" would no longer name the schema of our tables.
+    await sql`select set_config('search_path',
+        replace(current_setting('search_path'), '"$user"', quote_ident(session_user)), true),
+      set_config('role', 'child_gps_member', true),
+      set_config('app.user_id', ${userId}, true), ${passClock(now)}`.execute(
+      db,
+    );
     return work({db, userId, now});
   });
 }

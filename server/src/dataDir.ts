@@ -9,7 +9,8 @@ import {
   writeFileSync,
 } from 'node:fs';
 import {join} from 'node:path';
-import type {Settings} from './settings';
+import {CommandError} from './errors';
+import {INGEST_KEY_PATTERN, type Settings} from './settings';
 
 /** The folder holds children's positions, so only its owner may look inside. */
 export function prepareDataDir(dataDir: string): void {
@@ -41,5 +42,12 @@ export function ingestKeyOf({ingestKey, dataDir}: Settings): string {
       rmSync(draft);
     }
   }
-  return readFileSync(path, 'utf8').trim();
+  const key = readFileSync(path, 'utf8').trim();
+  // An emptied file would let in every request that carries no key.
+  if (!INGEST_KEY_PATTERN.test(key)) {
+    throw new CommandError(
+      `${path} holds no usable key. Delete it to have a new one made.`,
+    );
+  }
+  return key;
 }

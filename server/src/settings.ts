@@ -4,6 +4,8 @@ import {field} from '@child-gps-tracker/core';
 import * as v from 'valibot';
 import {CommandError} from './errors';
 
+export const INGEST_KEY_PATTERN = /^[!-~]{16,}$/;
+
 const choice = <const Options extends [string, ...string[]]>(
   options: Options,
 ) =>
@@ -27,14 +29,21 @@ const tileUrl = v.pipe(
   ),
 );
 
+function isAddressOrRange(text: string): boolean {
+  const [, address = '', bits = 1] = /^([^/]+)(?:\/(\d+))?$/.exec(text) ?? [];
+  const family = isIP(address);
+  return (
+    family !== 0 &&
+    Number(bits) >= 1 &&
+    Number(bits) <= (family === 4 ? 32 : 128)
+  );
+}
+
 const proxies = v.pipe(
   v.string(),
   v.transform(list => list.split(/[\s,]+/)),
   v.check(
-    list =>
-      list.every(
-        each => each === 'loopback' || isIP(each.replace(/\/\d+$/, '')),
-      ),
+    list => list.every(each => each === 'loopback' || isAddressOrRange(each)),
     "must list the proxy's addresses or ranges, such as 127.0.0.1",
   ),
 );
@@ -53,7 +62,7 @@ const Environment = v.object({
     v.pipe(
       v.string(),
       v.regex(
-        /^[!-~]{16,}$/,
+        INGEST_KEY_PATTERN,
         'must be at least 16 ASCII characters, with no spaces',
       ),
     ),

@@ -5,6 +5,8 @@ import type {
   SignUp,
   User,
 } from '@child-gps-tracker/core';
+import {sql} from 'kysely';
+import {passClock} from '../access';
 import type {Db, Row} from '../database/schema';
 import {ApiError} from '../errors';
 import {purgeRemovedTrackers} from '../positions/retention';
@@ -130,10 +132,11 @@ export async function changeAccount(
 
 /** Takes the account's trackers with it, and its name off other people's alerts. */
 export async function deleteAccount(
-  {db: owner}: Services,
+  {db: owner, clock}: Services,
   userId: string,
 ): Promise<void> {
   await owner.transaction().execute(async db => {
+    await sql`select ${passClock(clock())}`.execute(db);
     // In the order in which ingest locks them, so that the two cannot deadlock.
     await db
       .selectFrom('tracker')
