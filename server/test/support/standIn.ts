@@ -1,3 +1,4 @@
+import {subscribe, unsubscribe} from 'node:diagnostics_channel';
 import {readReport} from '@child-gps-tracker/core';
 import {startServer} from '../../src/server';
 import {readSettings} from '../../src/settings';
@@ -48,4 +49,32 @@ export async function startStandIn({
       }
     },
   };
+}
+
+/** Hands `prepare` the stand-in's Fastify instance before any route is added. */
+export async function startPreparedStandIn(prepare, options?) {
+  const onCreated = ({fastify}) => prepare(fastify);
+  subscribe('fastify.initialization', onCreated);
+  try {
+    return await startStandIn(options);
+  } finally {
+    unsubscribe('fastify.initialization', onCreated);
+  }
+}
+
+export const FIXED_USER = {email: 'parent@example.org', displayName: 'Parent'};
+
+/** The stand-in as the spec words it: any email and password give one fixed user. */
+export async function startOpenStandIn(options?) {
+  const standIn = await startPreparedStandIn(
+    app =>
+      app.addHook('preHandler', async request => {
+        if (request.routeOptions.url === '/auth/signin') {
+          request.body.email = FIXED_USER.email;
+        }
+      }),
+    {...options, passwords: anyPassword},
+  );
+  await standIn.signUp(FIXED_USER);
+  return standIn;
 }
