@@ -5,6 +5,7 @@ import {alertRoutes} from '../alerts/routes';
 import {notFound} from '../errors';
 import {geofenceRoutes} from '../geofences/routes';
 import {ingestRoutes} from '../ingest/routes';
+import {placeRoutes} from '../places/routes';
 import {positionRoutes} from '../positions/routes';
 import type {Services} from '../services';
 import {sharingRoutes} from '../sharing/routes';
@@ -24,6 +25,7 @@ const SIGNED_IN_ROUTES = [
   positionRoutes,
   alertRoutes,
   sharingRoutes,
+  placeRoutes,
   streamRoutes,
 ];
 

@@ -1,0 +1,57 @@
+// What the full-text index holds for a place, and how it is asked. Words are
+// only letters and digits, so none of this needs quoting or a dictionary.
+import {METRES_PER_DEGREE, type LatLng} from '@child-gps-tracker/core';
+import type {Candidate} from './candidate';
+import {Cells} from './cells';
+import type {Term} from './terms';
+import {digitsOf, formsOf, isNumber, surroundingsOf, wordsOf} from './words';
+
+/** Marks a word of the surroundings: it narrows a search, but finds nothing alone. */
+const AROUND = '@';
+const AREAS = [0.01, 0.04, 0.2, 1].map(size => new Cells(size));
+
+const areaLexeme = (level: number, cell: number) =>
+  `#${level}${cell.toString(36)}`;
+
+export function indexEntryOf(place: Candidate) {
+  const own = [
+    ...place.names.flatMap(name => formsOf(wordsOf(name))),
+    ...wordsOf(place.category ?? ''),
+  ];
+  const around = formsOf(surroundingsOf(place.label));
+  return {
+    words: [...own, ...around].filter(word => !isNumber(word)),
+    lexemes: [
+      ...own.map(digitsOf),
+      ...around.map(word => AROUND + digitsOf(word)),
+      ...AREAS.map((cells, level) => areaLexeme(level, cells.of(place))),
+    ].join(' '),
+  };
+}
+
+const anyOf = (parts: string[]) => `(${parts.join('|')})`;
+
+const spellingsOf = ({word, synonyms, corrections}: Term) =>
+  isNumber(word)
+    ? [digitsOf(word)]
+    : [...synonyms, ...[word, ...corrections].map(start => `${start}:*`)];
+
+/** Places that have every term, and at least one of them in their name. */
+export function havingAll(terms: Term[]): string {
+  const spellings = terms.map(spellingsOf);
+  const eachAnywhere = spellings.map(each =>
+    anyOf([...each, ...each.map(spelling => AROUND + spelling)]),
+  );
+  const oneInName = anyOf(spellings.flat());
+  return terms.length > 1 ? [oneInName, ...eachAnywhere].join('&') : oneInName;
+}
+
+/** Ever wider areas around a point, from under a kilometre to about a hundred. */
+export const areasAround = (centre: LatLng): string[] =>
+  AREAS.map((cells, level) =>
+    anyOf(
+      cells
+        .around(centre, (cells.size * METRES_PER_DEGREE) / 2)
+        .map(cell => areaLexeme(level, cell)),
+    ),
+  );
