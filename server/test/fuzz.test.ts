@@ -244,6 +244,8 @@ test.each([
   ],
   ['/trackers/:tracker/positions', () => ({from: clock() - 1, to: clock()})],
   ['/trackers/:tracker/positions', () => ({to: clock()})],
+  ['/geo/search', () => ({q: 'Helsinki', ...CENTRE})],
+  ['/geo/reverse', () => CENTRE],
 ])('the query of GET %s', (pattern, good) =>
   fuzz(good(), query => {
     const pairs = Object.entries(query).map(

@@ -1,6 +1,7 @@
 import {DAY_MS, MINUTE_MS, SECOND_MS} from '@child-gps-tracker/core';
 import {afterAll, beforeAll, beforeEach, expect, test} from 'vitest';
 import {CENTRE, north} from './support/client';
+import {race} from './support/race';
 import {startStandIn, stoppedClock} from './support/standIn';
 
 const clock = stoppedClock('2026-06-01T08:00Z');
@@ -99,14 +100,15 @@ test.each([
 );
 
 test('a tracker has at most 20, also in a race', async () => {
-  const answers = await Promise.all(
-    Array.from({length: 24}, () =>
-      parent.call('POST', `/trackers/${tracker.id}/geofences`, CIRCLE),
-    ),
+  await Promise.all(Array.from({length: 18}, () => tracker.addGeofence()));
+  const answers = await race(
+    server,
+    'geofence',
+    Array(4).fill(CIRCLE),
+    circle => parent.call('POST', `/trackers/${tracker.id}/geofences`, circle),
   );
   expect(answers.map(({status}) => status).sort()).toEqual([
-    ...Array(20).fill(201),
-    ...Array(4).fill(409),
+    201, 201, 409, 409,
   ]);
 });
 

@@ -4,9 +4,9 @@ import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 import {insertAlerts} from '../src/alerts/write';
 import {INGEST_KEY, north} from './support/client';
 import {startProcess} from './support/command';
-import {rowsOf} from './support/database';
 import {prepareLoad} from './support/load';
 import {newPlace} from './support/place';
+import {countWaitingForLocks} from './support/race';
 import {startStandIn, stoppedClock} from './support/standIn';
 import {openStream, resumeFrom} from './support/stream';
 
@@ -117,16 +117,12 @@ describe('two servers on one clock', () => {
       const posting = postTo(two, quick, {sos: true}).then(
         () => (isAnswered = true),
       );
-      const isWaiting = async () =>
-        (
-          await rowsOf(
-            two.services.db,
-            "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-          )
-        ).length > 0;
       await expect
-        .poll(async () => isAnswered || (await isWaiting()))
-        .toBe(true);
+        .poll(
+          async () =>
+            isAnswered || (await countWaitingForLocks(two.services.db)),
+        )
+        .toBeTruthy();
       await live.settle();
       return {posted: posting};
     });
