@@ -15,7 +15,7 @@ import {dirname, join} from 'node:path';
 import {ROOT, run} from './support.mjs';
 
 const EVERYWHERE = ['package-lock.json', 'scripts/build', 'core/src'];
-const APP = [...EVERYWHERE, 'app/src', 'app/web', 'app/vite.config.mts'];
+const APP = [...EVERYWHERE, 'app/src', 'app/web'];
 
 const TARGETS = {
   server: {inputs: [...EVERYWHERE, 'server/src'], output: 'dist/server'},

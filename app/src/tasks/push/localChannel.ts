@@ -1,0 +1,161 @@
+import type {Alert} from '@child-gps-tracker/core';
+import {showProblem} from '../../components/toasts';
+import {alertHeard, selectAlerts, selectPinned} from '../../store/alerts';
+import {deviceChecked} from '../../store/connection';
+import {cursorMoved, sosShown} from '../../store/delivery';
+import type {AppStore} from '../../store/store';
+import {now} from '../clock';
+import {createListeners} from '../listeners';
+import {isCrossing, noticeOf, signedOutNotice, testNotice} from './notice';
+import type {CreateNotifier, Notice, PushChannel, Target} from './types';
+
+/** The `PushChannel` that needs no vendor: the stream's alerts, shown by the device. */
+export function createLocalPushChannel(
+  {dispatch, getState}: AppStore,
+  createNotifier: CreateNotifier,
+  save: () => Promise<unknown>,
+) {
+  const messages = createListeners<Notice>();
+  const taps = createListeners<Target>();
+  /** A tap may start the app, long before there is a screen to act on it. */
+  let waitingTap: Target | null = null;
+  // These run ahead of the saved state, which moves only once the device has the notice.
+  let heardTo: number | null = null;
+  const heardSosIds = new Set<string>();
+  let recording: Promise<unknown> = Promise.resolve();
+
+  const notifier = createNotifier(target => {
+    waitingTap = taps.isEmpty() ? target : null;
+    taps.emit(target);
+  });
+
+  const cursor = () => heardTo ?? getState().delivery.cursor;
+  const hasShown = ({id}: Alert) =>
+    heardSosIds.has(id) || getState().delivery.shownSosIds.includes(id);
+
+  function soundOf(alert: Alert): Notice['sound'] {
+    if (alert.type !== 'sos') {
+      return alert.rungAt === null ? 'quiet' : 'ringing';
+    }
+    if (alert.acknowledgedAt === null) {
+      return 'sos';
+    }
+    // An acknowledgement silences the SOS, but a parent who missed it must still hear of it.
+    return hasShown(alert) ? 'quiet' : 'ringing';
+  }
+
+  async function show(notice: Notice) {
+    messages.emit(notice);
+    await notifier.show(notice).catch(() => showProblem(notice.title));
+  }
+
+  function deliver(alert: Alert, revision: number | null) {
+    const {token, user} = getState().session;
+    // A late ring can follow a newer crossing, which must stay the one on show.
+    const latest = isCrossing(alert)
+      ? selectAlerts(getState()).find(
+          each => isCrossing(each) && each.geofenceId === alert.geofenceId,
+        )
+      : alert;
+    const shown = show(
+      noticeOf(latest ?? alert, soundOf(alert), user?.units ?? 'kmh', now()),
+    );
+    const isNewSos = alert.type === 'sos' && !hasShown(alert);
+    if (isNewSos) {
+      heardSosIds.add(alert.id);
+    }
+    recording = Promise.all([recording, shown]).then(() => {
+      if (getState().session.token !== token) {
+        return;
+      }
+      if (isNewSos) {
+        dispatch(sosShown(alert.id));
+      }
+      if (revision !== null) {
+        dispatch(cursorMoved(revision));
+      }
+      if (revision === null || revision === heardTo) {
+        save();
+      }
+    });
+  }
+
+  async function checkDevice() {
+    dispatch(deviceChecked(await notifier.check()));
+  }
+
+  const channel: PushChannel = {
+    async register() {
+      await notifier.askPermission();
+      await checkDevice();
+      return null;
+    },
+    onMessage: messages.add,
+    onOpen(callback) {
+      const target = waitingTap;
+      waitingTap = null;
+      if (target) {
+        callback(target);
+      }
+      return taps.add(callback);
+    },
+  };
+
+  return {
+    ...channel,
+    notifier,
+    checkDevice,
+    cursor,
+
+    /** On a first sign-in, what came before this revision is not news. */
+    startFrom(revision: number) {
+      if (cursor() === null) {
+        dispatch(cursorMoved(revision));
+        save();
+      }
+    },
+
+    /** Takes changes in the order of their revisions. A repeat does nothing. */
+    receive(heard: Alert) {
+      dispatch(alertHeard(heard));
+      if (heard.revision <= (cursor() ?? 0)) {
+        return;
+      }
+      heardTo = heard.revision;
+      // The store may already know of an acknowledgement that is still on its way here.
+      const alert =
+        heard.type === 'sos'
+          ? (getState().alerts.entities[heard.id] ?? heard)
+          : heard;
+      const isRepeat =
+        alert.type === 'sos' &&
+        alert.acknowledgedAt === null &&
+        hasShown(alert);
+      if (!isRepeat) {
+        deliver(alert, heard.revision);
+      }
+    },
+
+    /** An SOS that nobody has acknowledged is news however old it is. */
+    receivePinned() {
+      selectPinned(getState())
+        .filter(alert => !hasShown(alert))
+        .reverse()
+        .forEach(alert => deliver(alert, null));
+    },
+
+    receiveTest: (id: string) => show(testNotice(id)),
+
+    /** The app may be out of sight when the server ends its session. */
+    warnSignedOut: () => show(signedOutNotice()),
+
+    reset() {
+      heardTo = null;
+      waitingTap = null;
+      heardSosIds.clear();
+      return notifier.clear();
+    },
+  };
+}
+
+export type LocalPushChannel = ReturnType<typeof createLocalPushChannel>;

@@ -1,0 +1,65 @@
+import {accountApi} from '../../api/account';
+import {alertApi, CHANGES_PAGE} from '../../api/alerts';
+import {trackerApi} from '../../api/trackers';
+import {oldAlertsDropped} from '../../store/alerts';
+import type {AppStore} from '../../store/store';
+import {now} from '../clock';
+import type {LocalPushChannel} from '../push/localChannel';
+
+const AFRESH = {subscribe: false, forceRefetch: true};
+
+/** Asks the server for what the stream does not replay. Failures land in the store. */
+export function createRefresher({dispatch}: AppStore, push: LocalPushChannel) {
+  /** RTK Query would hand back a request under way, which may be from before the change. */
+  async function trackers() {
+    await dispatch(trackerApi.util.getRunningQueryThunk('trackers', undefined));
+    await dispatch(trackerApi.endpoints.trackers.initiate(undefined, AFRESH));
+  }
+
+  async function inbox() {
+    dispatch(oldAlertsDropped(now()));
+    const [page, pinned] = await Promise.all([
+      dispatch(alertApi.endpoints.inboxPage.initiate({}, AFRESH)),
+      dispatch(alertApi.endpoints.pinnedAlerts.initiate(undefined, AFRESH)),
+    ]);
+    push.receivePinned();
+    return page.isSuccess && pinned.isSuccess
+      ? [...page.data, ...pinned.data]
+      : null;
+  }
+
+  const account = () =>
+    Promise.all([
+      dispatch(accountApi.endpoints.me.initiate(undefined, AFRESH)),
+      dispatch(accountApi.endpoints.config.initiate(undefined, AFRESH)),
+    ]);
+
+  /** What the stream would have sent. True if the server answered. */
+  async function missedAlerts(): Promise<boolean> {
+    const cursor = push.cursor();
+    if (cursor === null) {
+      const known = await inbox();
+      if (known) {
+        push.startFrom(Math.max(0, ...known.map(({revision}) => revision)));
+      }
+      return known !== null;
+    }
+    const {data, isSuccess} = await dispatch(
+      alertApi.endpoints.changedAlerts.initiate(cursor, AFRESH),
+    );
+    if (!isSuccess) {
+      return false;
+    }
+    data.forEach(push.receive);
+    return data.length < CHANGES_PAGE || missedAlerts();
+  }
+
+  return {
+    trackers,
+    inbox,
+    missedAlerts,
+    everything: () => Promise.all([trackers(), inbox(), account()]),
+  };
+}
+
+export type Refresher = ReturnType<typeof createRefresher>;
