@@ -5,6 +5,7 @@ import {Provider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
 import './assets/i18n';
 import {paperTheme} from './assets/paperTheme';
+import CrashGuard from './components/CrashGuard';
 import ToastHost from './components/ToastHost';
 import ConfirmProvider from './contexts/ConfirmContext';
 import {ServicesContext} from './contexts/ServicesContext';
@@ -19,7 +20,9 @@ const App = ({services}: {services: Services}) => (
           <StatusBar barStyle="dark-content" />
           <PersistGate persistor={services.persistor}>
             <ConfirmProvider>
-              <Navigator />
+              <CrashGuard>
+                <Navigator />
+              </CrashGuard>
             </ConfirmProvider>
           </PersistGate>
           <ToastHost />

@@ -25,7 +25,6 @@ const Header = ({title, actions, hasBack}: Props) => {
         look="title"
         heading
         centred={hasBack}
-        numberOfLines={2}
         maxFontSizeMultiplier={1.4}
         style={[styles.title, hasBack && styles.smaller]}>
         {title}

@@ -6,6 +6,7 @@ export default {
     save: 'Save',
     saved: 'Saved',
     retry: 'Try again',
+    crashed: 'This screen could not be shown.',
     loading: 'Loading',
     unknown: 'Unknown',
     decrease: 'Decrease: {{label}}',

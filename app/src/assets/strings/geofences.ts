@@ -77,7 +77,7 @@ export default {
     onExit: 'On exit',
     ringEvery: 'Ring for every crossing',
     ringEveryHint:
-      'Otherwise repeats within 30 minutes of leaving stay quiet until they prove real. All are in the Inbox.',
+      'When off, repeated crossings wait up to 5 minutes to ring, in case they are only GPS drift.',
     pause: 'Pause',
     pauseHint: 'For a holiday or a sick day. It comes back on by itself.',
     pauseUntil: 'Paused until',

@@ -14,7 +14,6 @@ export default {
     lastSeenAt: 'Last seen at {{place}}',
     lastSeen: 'Last seen {{age}}',
     battery: 'Battery {{level}}',
-    marker: '{{name}} on the map',
     status: {
       online: 'Online',
       offline: 'Tracker offline',

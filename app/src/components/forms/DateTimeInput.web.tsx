@@ -56,7 +56,7 @@ const styles = {
     padding: `0 ${space.s}px`,
     border: 0,
     borderRadius: radius.small,
-    font: 'bold 16px system-ui, sans-serif',
+    font: 'bold 16px Roboto, system-ui, sans-serif',
     color: colors.title,
     backgroundColor: colors.white,
     ...shadow,

@@ -12,8 +12,7 @@ export type Marker = LatLng & {
   /** Left out for a marker that is not a tracker. Null is an unknown level. */
   battery?: number | null;
   isStale?: boolean;
-  /** Given to a marker that can be tapped, as what a screen reader calls it. */
-  buttonLabel?: string;
+  canPress?: boolean;
 };
 
 export type MapCircle = Circle & {id: string; isFaint?: boolean};

@@ -6,7 +6,6 @@ import {
   type LatLng,
   type Tracker,
 } from '@child-gps-tracker/core';
-import {t} from '../../assets/i18n';
 import {ageText} from '../../wording/time';
 import type {MapCircle, Marker} from './bridge';
 
@@ -45,7 +44,7 @@ export function trackerMarkers(
           battery,
           detail: ageText(lastFixAt, now),
           isStale: isStale(lastFixAt, now),
-          buttonLabel: canPress ? t('trackers.marker', {name}) : undefined,
+          canPress,
         }
       : [];
   });

@@ -32,7 +32,7 @@ const MarkerPin = ({
   detail,
   battery,
   isStale,
-  buttonLabel,
+  canPress,
   ...rest
 }: Props) => {
   const [element] = useState(() => document.createElement('div'));
@@ -48,21 +48,20 @@ const MarkerPin = ({
   }, [marker, lat, lng]);
 
   const color = isStale ? colors.stale : rest.color;
-  const press = buttonLabel
+  const press = canPress
     ? {
         onPress: () => tell({type: 'markerPressed', id}),
         style: styles.pressable,
       }
     : {};
-  const Part = buttonLabel ? Pressable : View;
+  const Part = canPress ? Pressable : View;
   return createPortal(
     <View style={styles.column} testID={`marker-${id}`}>
       {level !== null && (
         <>
           <Part
             {...press}
-            role={buttonLabel ? 'button' : undefined}
-            aria-label={buttonLabel}>
+            role={canPress ? 'button' : undefined}>
             <View style={styles.label}>
               <View style={[styles.dot, {backgroundColor: color}]} />
               <Text

@@ -1,0 +1,40 @@
+import {fileURLToPath} from 'node:url';
+import {expect, test} from 'vitest';
+import {startProcess} from '../server/test/support/command';
+import {busyFamily, tour} from './support/tour';
+import {useWorld} from './support/world';
+
+const RECORDER = fileURLToPath(
+  new URL('./support/recordConnections.cjs', import.meta.url),
+);
+
+const world = useWorld();
+
+test('the server contacts only its database, and the app only the server and the map provider', async () => {
+  await world.server.stop();
+  world.server = await startProcess({
+    ...world.env,
+    NODE_OPTIONS: `--require "${RECORDER}"`,
+  });
+  const phone = await world.open();
+  const owner = await busyFamily(world);
+  await tour(phone, owner, () => {});
+  await owner.must('GET', '/geo/search?q=helsinki');
+
+  const origins = phone.requests
+    .filter(url => !url.startsWith('data:'))
+    .map(url => new URL(url).origin);
+  expect(new Set(origins)).toEqual(
+    new Set([world.server.url, world.tiles.origin]),
+  );
+  // The tile policy wants a Referer, and must learn no more than which server it is.
+  expect(new Set(world.tiles.referers)).toEqual(
+    new Set([`${world.server.url}/`]),
+  );
+
+  const contacts = world.server.log().match(/(?<=^contact: ).*/gm);
+  const isOwn = target =>
+    target === '127.0.0.1' || target === `${world.env.DATA_DIR}/socket`;
+  expect(contacts.length).toBeGreaterThan(0);
+  expect(contacts.filter(target => !isOwn(target))).toEqual([]);
+}, 180_000);
