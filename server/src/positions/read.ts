@@ -1,10 +1,7 @@
-import {
-  toTimestamp,
-  type Position,
-  type TimedFix,
-} from '@child-gps-tracker/core';
+import {type Position, type TimedFix} from '@child-gps-tracker/core';
 import {sql, type RawBuilder} from 'kysely';
 import type {Db} from '../database/schema';
+import {timestampsInOrder} from './timestamps';
 
 /** `from` is included, `to` is not. */
 export type Range = {from: number; to: number};
@@ -48,12 +45,14 @@ async function readPacked<Item>(
   layout: {bytes: number; columns: RawBuilder<unknown>},
   unpack: (view: DataView, offset: number) => Item,
 ): Promise<Item[]> {
+  // Ordered inside, the index gives the order. The aggregate would sort again.
   const {rows} = await sql<{packed: Buffer | null}>`
-    select string_agg(${layout.columns}, '' order by recorded_at) as packed from position
-    where tracker_id = ${trackerId}
-      and recorded_at >= ${new Date(from)} and recorded_at < ${new Date(to)}`.execute(
-    db,
-  );
+    select string_agg(${layout.columns}, '') as packed from (
+      select * from position
+      where tracker_id = ${trackerId}
+        and recorded_at >= ${new Date(from)} and recorded_at < ${new Date(to)}
+      order by recorded_at
+    ) as position`.execute(db);
   const packed = rows[0]?.packed ?? Buffer.alloc(0);
   const view = new DataView(packed.buffer, packed.byteOffset, packed.length);
   return Array.from({length: packed.length / layout.bytes}, (_, i) =>
@@ -66,20 +65,29 @@ export const readFixes = (db: Db, trackerId: string, range: Range) =>
   readPacked(db, trackerId, range, FIX, unpackFix);
 
 /** Oldest first. */
-export const readPositions = (db: Db, trackerId: string, range: Range) =>
-  readPacked(db, trackerId, range, POSITION, (view, offset): Position => {
-    const {at, lat, lng, accuracyM} = unpackFix(view, offset);
-    const rest = offset + FIX.bytes;
-    return {
-      // A tracker has one position for each time, so no column is spent on an id.
-      id: at,
-      trackerId,
-      lat,
-      lng,
-      accuracyM,
-      speedKmh: known(view.getFloat32(rest + 8)),
-      battery: known(view.getInt16(rest + 12)),
-      recordedAt: toTimestamp(at),
-      receivedAt: toTimestamp(timeAt(view, rest)),
-    };
-  });
+export function readPositions(db: Db, trackerId: string, range: Range) {
+  const recorded = timestampsInOrder();
+  const received = timestampsInOrder();
+  return readPacked(
+    db,
+    trackerId,
+    range,
+    POSITION,
+    (view, offset): Position => {
+      const {at, lat, lng, accuracyM} = unpackFix(view, offset);
+      const rest = offset + FIX.bytes;
+      return {
+        // A tracker has one position for each time, so no column is spent on an id.
+        id: at,
+        trackerId,
+        lat,
+        lng,
+        accuracyM,
+        speedKmh: known(view.getFloat32(rest + 8)),
+        battery: known(view.getInt16(rest + 12)),
+        recordedAt: recorded(at),
+        receivedAt: received(timeAt(view, rest)),
+      };
+    },
+  );
+}
