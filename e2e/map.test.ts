@@ -11,8 +11,7 @@ import {
 
 const world = useWorld();
 
-const label = (phone, name) =>
-  phone.map().getByRole('button', {name});
+const label = (phone, name) => phone.map().getByRole('button', {name});
 
 test('a stale marker is grey, and its row says "last seen"', async () => {
   const {owner, mia} = await world.family();

@@ -42,10 +42,7 @@ export async function tour(phone, owner, look) {
   await visit(phone.control('radio', 'Sign up'), 'Your name', 'Welcome');
   await phone.tap(phone.control('radio', 'Sign in'));
   await phone.signIn(owner.user.email, PASSWORD);
-  await phone
-    .map()
-    .getByRole('button', {name: 'Mia'})
-    .waitFor();
+  await phone.map().getByRole('button', {name: 'Mia'}).waitFor();
   await look('Map');
   await visit('Open', 'Acknowledge', 'SOS');
   await phone.tap('Close');
