@@ -4,7 +4,7 @@ import {addDays, endOfDay, startOfDay} from 'date-fns';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {trackerApi} from '../../api/trackers';
+import {trackerApi, type RoutePoint} from '../../api/trackers';
 import {space} from '../../assets/theme';
 import Empty from '../../components/Empty';
 import DateTimeInput from '../../components/forms/DateTimeInput';
@@ -20,6 +20,8 @@ import type {ScreenProps} from '../../routes';
 import {now} from '../../tasks/clock';
 import {rangeOf} from './route';
 import RouteReplay from './RouteReplay';
+
+const NO_POINTS: RoutePoint[] = [];
 
 const History = ({tracker}: WithTracker<ScreenProps<'History'>>) => {
   const {t} = useTranslation();
@@ -92,9 +94,10 @@ const History = ({tracker}: WithTracker<ScreenProps<'History'>>) => {
             body={t('history.emptyBody', {days: RETENTION_DAYS})}
           />
         )}
-        {points && points.length > 0 && (
-          <RouteReplay tracker={tracker} points={points} />
-        )}
+        <RouteReplay
+          tracker={tracker}
+          points={(isRange && points) || NO_POINTS}
+        />
       </Scroller>
     </Screen>
   );

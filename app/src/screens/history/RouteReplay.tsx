@@ -43,7 +43,7 @@ const RouteReplay = ({
       times: points.map(({at}) => at),
       focus: {
         key: `${points[0]?.at} ${points.length}`,
-        circles: cornersOf(points),
+        circles: points.length > 0 ? cornersOf(points) : [],
       },
     }),
     [points, color],
@@ -79,7 +79,7 @@ const RouteReplay = ({
   return (
     <>
       <MapView
-        style={styles.map}
+        style={shown ? styles.map : styles.waiting}
         route={route}
         markers={markers}
         focus={focus}
@@ -105,6 +105,8 @@ const RouteReplay = ({
 
 const styles = StyleSheet.create({
   map: {flexGrow: 1, minHeight: 220},
+  // Out of sight but loaded, so that the next route is drawn at once.
+  waiting: {position: 'absolute', width: 0, height: 0},
 });
 
 export default RouteReplay;
