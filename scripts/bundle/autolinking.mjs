@@ -20,7 +20,10 @@ const bundledPackageDirs = platform => {
 };
 
 const nativeLibraries = platform => {
-  const dirs = new Set([...dependencyDirs(), ...bundledPackageDirs(platform)]);
+  const dirs = new Set([
+    ...dependencyDirs(platform),
+    ...bundledPackageDirs(platform),
+  ]);
   const names = [...dirs]
     .filter(hasNativeCode)
     .map(dir => manifestOf(dir).name);
@@ -42,7 +45,8 @@ export const checkAutolinking = async platform => {
   if (unlinked.length > 0) {
     throw new Error(
       `Not linked: ${unlinked.join(', ')}.\n` +
-        `A native library must be in app/package.json and support ${platform}.`,
+        `A native library must be in app/package.json and support ${platform}.\n` +
+        `If app/react-native.config.js unlinks it, the ${platform} bundle must not import it.`,
     );
   }
   return `${libraries.length} native libraries`;

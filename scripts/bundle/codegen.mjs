@@ -17,7 +17,7 @@ export const checkCodegen = async platform => {
   const generated = filesUnder(codegen).map(file =>
     path.relative(codegen, file).split(/[\\/.]/),
   );
-  const libraries = dependencyDirs()
+  const libraries = dependencyDirs(platform)
     .map(manifestOf)
     .filter(({codegenConfig}) => codegenConfig?.name);
   const missing = libraries.filter(

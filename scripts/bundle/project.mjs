@@ -10,6 +10,8 @@ const ROOT_DIR = fileURLToPath(new URL('../..', import.meta.url));
 export const APP_DIR = path.join(ROOT_DIR, 'app');
 export const OUT_DIR = path.join(APP_DIR, 'build', 'phones');
 
+const appRequire = createRequire(path.join(APP_DIR, 'package.json'));
+
 export const fromRoot = file => path.relative(ROOT_DIR, file);
 
 export const outputsOf = platform => {
@@ -30,8 +32,8 @@ export const manifestOf = dir => readJson(path.join(dir, 'package.json'));
 
 /** Searches as Node does, since a package's `exports` may hide its package.json from `resolve`. */
 export const packageDir = name => {
-  const dir = createRequire(path.join(APP_DIR, 'package.json'))
-    .resolve.paths(name)
+  const dir = appRequire.resolve
+    .paths(name)
     .map(modules => path.join(modules, name))
     .find(candidate => existsSync(candidate));
   if (!dir) {
@@ -40,5 +42,13 @@ export const packageDir = name => {
   return dir;
 };
 
-export const dependencyDirs = () =>
-  Object.keys(manifestOf(APP_DIR).dependencies).map(packageDir);
+const isUnlinked = (name, platform) =>
+  appRequire('./react-native.config.js').dependencies?.[name]?.platforms?.[
+    platform
+  ] === null;
+
+/** The app's dependencies, but for those that react-native.config.js unlinks on this platform. */
+export const dependencyDirs = platform =>
+  Object.keys(manifestOf(APP_DIR).dependencies)
+    .filter(name => !isUnlinked(name, platform))
+    .map(packageDir);
