@@ -7,7 +7,7 @@ import {
 } from '@reduxjs/toolkit';
 import {alertApi, INBOX_PAGE} from '../api/alerts';
 import {asFailure, type Failure} from '../api/failure';
-import {signedOut} from './actions';
+import {serverRewound, signedOut} from './actions';
 
 const adapter = createEntityAdapter<Alert>({
   sortComparer: (a, b) => b.sequence - a.sequence,
@@ -86,6 +86,7 @@ export const alerts = createSlice({
   extraReducers: builder =>
     builder
       .addCase(signedOut, () => initialState)
+      .addCase(serverRewound, () => initialState)
       .addMatcher(inboxPage.matchFulfilled, (state, {payload, meta}) =>
         addPage(state, payload, !meta.arg.originalArgs.before),
       )

@@ -1,5 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {signedOut} from './actions';
+import {serverRewound, signedOut} from './actions';
 
 const MAX_REMEMBERED_SOS = 1000;
 
@@ -29,7 +29,12 @@ export const delivery = createSlice({
       ];
     },
   },
-  extraReducers: builder => builder.addCase(signedOut, () => initialState),
+  extraReducers: builder =>
+    builder
+      .addCase(signedOut, () => initialState)
+      .addCase(serverRewound, (state, {payload}) => {
+        state.cursor = payload;
+      }),
 });
 
 export const {cursorMoved, sosShown} = delivery.actions;

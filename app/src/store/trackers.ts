@@ -17,7 +17,7 @@ const initialState = adapter.getInitialState({
   /** "No trackers yet" is only true once the server has said so. */
   isLoaded: false,
   failure: null as Failure | null,
-  /** When each was last added or removed, so that an older list cannot undo that. */
+  /** When each was last added, changed or removed, so that an older list cannot undo that. */
   movedAt: {} as Record<string, number>,
 });
 
@@ -30,9 +30,7 @@ function keepNewer(state: State, tracker: Tracker) {
 }
 
 function add(state: State, tracker: Tracker, at: number) {
-  if (!state.entities[tracker.id]) {
-    state.movedAt[tracker.id] = at;
-  }
+  state.movedAt[tracker.id] = at;
   keepNewer(state, tracker);
 }
 
@@ -95,9 +93,14 @@ export const trackers = createSlice({
           state,
           state.ids.filter(id => !listed.has(id) && isSettled(id)),
         );
-        payload.trackers
-          .filter(({id}) => state.entities[id] || isSettled(id))
-          .forEach(tracker => keepNewer(state, tracker));
+        for (const tracker of payload.trackers) {
+          if (isSettled(tracker.id)) {
+            // Whatever its revision, or a server restored from a backup would freeze the marker.
+            adapter.setOne(state, tracker);
+          } else if (state.entities[tracker.id]) {
+            keepNewer(state, tracker);
+          }
+        }
         state.isLoaded = true;
         state.failure = null;
       })

@@ -22,7 +22,13 @@ export function followLifecycle({
   // In the background a position every 10 s would keep the radio awake.
   const isInBackground = () =>
     keepAlive.isAvailable() && AppState.currentState === 'background';
-  const onAlive = () => isSignedIn() && push.notifier.postponePausedNotice();
+  function onAlive() {
+    // Android also starts the app unseen, for a moment, to say that a notification
+    // was shown. That must not take back "Alerts are paused".
+    if (isSignedIn() && (keepAlive.isRunning() || !isInBackground())) {
+      push.notifier.postponePausedNotice();
+    }
+  }
   const live = createLive({store, push, refresh, isInBackground, onAlive});
 
   async function stayAlive() {
@@ -40,7 +46,8 @@ export function followLifecycle({
     // Not left to the stream's opening, which a buffering proxy may hold back.
     refresh.trackers();
     await Promise.all([push.checkDevice(), stayAlive()]);
-    if (getState().connection.permission === 'unasked') {
+    // With no screen there would be no prompt, and its answer would read as a refusal.
+    if (getState().connection.permission === 'unasked' && !isInBackground()) {
       const pushId = await push.register();
       if (pushId !== null) {
         dispatch(accountApi.endpoints.changeAccount.initiate({pushId}));

@@ -1,8 +1,8 @@
 import {useImperativeHandle, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {getVersion} from 'react-native-device-info';
 import {WebView} from 'react-native-webview';
 import {colors} from '../../assets/theme';
+import {appVersion} from '../../assets/version';
 import type {FrameProps} from './bridge';
 import {MAP_PAGE} from './page.generated';
 
@@ -10,7 +10,12 @@ const MapFrame = ({title, serverUrl, onMessage, ref}: FrameProps) => {
   const webView = useRef<WebView>(null);
   // The system may end a WebView's process, which leaves it blank until it is made anew.
   const [life, setLife] = useState(0);
-  const revive = () => setLife(life + 1);
+  // iOS asks leave for the page's own load, with the address respelled. Nothing may load after it.
+  const hasLoaded = useRef(false);
+  const revive = () => {
+    hasLoaded.current = false;
+    setLife(life + 1);
+  };
   // The tile policy asks for a Referer, and for a User-Agent that names the app.
   const baseUrl = `${serverUrl}/`;
   const source = useMemo(() => ({html: MAP_PAGE, baseUrl}), [baseUrl]);
@@ -25,13 +30,14 @@ const MapFrame = ({title, serverUrl, onMessage, ref}: FrameProps) => {
       ref={webView}
       accessibilityLabel={title}
       source={source}
-      userAgent={`ChildGpsTracker/${getVersion()}`}
+      userAgent={`ChildGpsTracker/${appVersion()}`}
       // What the list refuses would open in the browser, so it takes all and we refuse here.
       originWhitelist={['*']}
-      onShouldStartLoadWithRequest={({url}) =>
-        url === baseUrl || url === 'about:blank'
-      }
-      onMessage={({nativeEvent}) => onMessage(nativeEvent.data)}
+      onShouldStartLoadWithRequest={() => !hasLoaded.current}
+      onMessage={({nativeEvent}) => {
+        hasLoaded.current = true;
+        onMessage(nativeEvent.data);
+      }}
       onContentProcessDidTerminate={revive}
       onRenderProcessGone={revive}
       setBuiltInZoomControls={false}

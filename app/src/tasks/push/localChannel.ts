@@ -1,5 +1,7 @@
 import type {Alert} from '@child-gps-tracker/core';
+import type {UnknownAction} from '@reduxjs/toolkit';
 import {showProblem} from '../../components/toasts';
+import {serverRewound} from '../../store/actions';
 import {alertHeard, selectAlerts, selectPinned} from '../../store/alerts';
 import {deviceChecked} from '../../store/connection';
 import {cursorMoved, sosShown} from '../../store/delivery';
@@ -22,7 +24,10 @@ export function createLocalPushChannel(
   // These run ahead of the saved state, which moves only once the device has the notice.
   let heardTo: number | null = null;
   const heardSosIds = new Set<string>();
+  let rewinds = 0;
   let recording: Promise<unknown> = Promise.resolve();
+  let saving: Promise<unknown> = Promise.resolve();
+  let isSaveWaiting = false;
 
   const notifier = createNotifier(target => {
     waitingTap = taps.isEmpty() ? target : null;
@@ -44,6 +49,17 @@ export function createLocalPushChannel(
     return hasShown(alert) ? 'quiet' : 'ringing';
   }
 
+  /** Promptly, so that a restart repeats nothing, but a backlog shares its writes. */
+  function saveSoon() {
+    if (!isSaveWaiting) {
+      isSaveWaiting = true;
+      saving = saving.then(() => {
+        isSaveWaiting = false;
+        return save();
+      });
+    }
+  }
+
   async function show(notice: Notice) {
     messages.emit(notice);
     await notifier.show(notice).catch(() => showProblem(notice.title));
@@ -60,24 +76,25 @@ export function createLocalPushChannel(
     const shown = show(
       noticeOf(latest ?? alert, soundOf(alert), user?.units ?? 'kmh', now()),
     );
-    const isNewSos = alert.type === 'sos' && !hasShown(alert);
-    if (isNewSos) {
+    const record = (action: UnknownAction) => {
+      if (getState().session.token === token) {
+        dispatch(action);
+        saveSoon();
+      }
+    };
+    // An SOS jumps the queue, so it cannot wait for the cursor to reach it.
+    if (alert.type === 'sos' && !hasShown(alert)) {
       heardSosIds.add(alert.id);
+      shown.then(() => record(sosShown(alert.id)));
     }
-    recording = Promise.all([recording, shown]).then(() => {
-      if (getState().session.token !== token) {
-        return;
-      }
-      if (isNewSos) {
-        dispatch(sosShown(alert.id));
-      }
-      if (revision !== null) {
-        dispatch(cursorMoved(revision));
-      }
-      if (revision === null || revision === heardTo) {
-        save();
-      }
-    });
+    if (revision !== null) {
+      const rewindsBefore = rewinds;
+      recording = Promise.all([recording, shown]).then(() => {
+        if (rewinds === rewindsBefore) {
+          record(cursorMoved(revision));
+        }
+      });
+    }
   }
 
   async function checkDevice() {
@@ -111,8 +128,16 @@ export function createLocalPushChannel(
     startFrom(revision: number) {
       if (cursor() === null) {
         dispatch(cursorMoved(revision));
-        save();
+        saveSoon();
       }
+    },
+
+    /** The server was put back to an earlier state, so its new alerts would look like repeats. */
+    rewindTo(revision: number) {
+      heardTo = null;
+      rewinds += 1;
+      dispatch(serverRewound(revision));
+      saveSoon();
     },
 
     /** Takes changes in the order of their revisions. A repeat does nothing. */

@@ -74,9 +74,11 @@ function toNotification({
       color: isSos ? colors.danger : colors.navy,
       pressAction: {id: 'default', launchActivity: 'default'},
       visibility: AndroidVisibility.PRIVATE,
+      // Android 7 has no channels, and takes these two from the notification.
+      importance: isQuiet ? AndroidImportance.LOW : AndroidImportance.HIGH,
+      ...(!isQuiet && {sound: 'default'}),
       ...(isSos && {
         category: AndroidCategory.ALARM,
-        importance: AndroidImportance.HIGH,
         loopSound: true,
         lightUpScreen: true,
       }),
@@ -134,17 +136,44 @@ function listenForTaps(onTap: (target: Target) => void) {
     .then(initial => tapped(initial?.notification));
 }
 
+async function display(notice: Notice) {
+  // Only taking it back is sure to stop a looping sound.
+  if (notice.target.kind === 'sos' && notice.sound !== 'sos') {
+    await notifee.cancelDisplayedNotification(notice.id);
+  }
+  await notifee.displayNotification(toNotification(notice));
+}
+
+async function schedulePausedNotice() {
+  await notifee.cancelDisplayedNotification(PAUSED_ID);
+  await notifee.createTriggerNotification(
+    toNotification({
+      id: PAUSED_ID,
+      title: t('notification.paused'),
+      body: t('notification.pausedBody'),
+      sound: 'ringing',
+    }),
+    {
+      type: TriggerType.TIMESTAMP,
+      timestamp: Date.now() + PAUSED_AFTER_MS,
+      // The one kind of alarm that needs no special permission and fires in Doze.
+      alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+    },
+  );
+}
+
 export const createNotifier: CreateNotifier = onTap => {
   const channels = createChannels();
   listenForTaps(onTap);
-  const queue = paced(async notice => {
-    await channels;
-    // Only taking it back is sure to stop a looping sound.
-    if (notice.target.kind === 'sos' && notice.sound !== 'sos') {
-      await notifee.cancelDisplayedNotification(notice.id);
-    }
-    await notifee.displayNotification(toNotification(notice));
-  });
+
+  /** Clearing waits for this, or a notification on its way would outlive it. */
+  let underWay = Promise.resolve();
+  function post(work: () => Promise<void>) {
+    const done = channels.then(work);
+    underWay = Promise.allSettled([underWay, done]).then(() => {});
+    return done;
+  }
+  const queue = paced(notice => post(() => display(notice)));
 
   return {
     async check() {
@@ -164,6 +193,7 @@ export const createNotifier: CreateNotifier = onTap => {
     show: queue.show,
     async clear(trackerId) {
       queue.drop(({target}) => !trackerId || target.trackerId === trackerId);
+      await underWay;
       if (!trackerId) {
         await notifee.cancelAllNotifications();
         return;
@@ -179,25 +209,9 @@ export const createNotifier: CreateNotifier = onTap => {
     },
     async postponePausedNotice() {
       // iOS stops the app whenever it leaves the screen, and the app says so.
-      if (!isAndroid()) {
-        return;
+      if (isAndroid()) {
+        await post(schedulePausedNotice);
       }
-      await channels;
-      await notifee.cancelDisplayedNotification(PAUSED_ID);
-      await notifee.createTriggerNotification(
-        toNotification({
-          id: PAUSED_ID,
-          title: t('notification.paused'),
-          body: t('notification.pausedBody'),
-          sound: 'ringing',
-        }),
-        {
-          type: TriggerType.TIMESTAMP,
-          timestamp: Date.now() + PAUSED_AFTER_MS,
-          // The one kind of alarm that needs no special permission and fires in Doze.
-          alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
-        },
-      );
     },
     openSettings: () =>
       isAndroid() ? notifee.openNotificationSettings() : Linking.openSettings(),

@@ -11,18 +11,23 @@ type Waiting = {notice: Notice; settle: ((shown: Promise<void>) => void)[]};
  */
 export function paced(display: (notice: Notice) => Promise<void>) {
   const waiting = new Map<string, Waiting>();
-  let isBusy = false;
+  // Android stops timers in the background unless the service runs. Going by the
+  // clock too keeps a new notice from waiting on a timer that will not fire.
+  let freeAt = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function work() {
     const all = [...waiting.values()];
     const next = all.find(({notice}) => notice.sound === 'sos') ?? all[0];
-    isBusy = next !== undefined;
+    clearTimeout(timer);
+    freeAt = next ? Infinity : 0;
     if (next) {
       waiting.delete(next.notice.id);
       const shown = display(next.notice);
       next.settle.forEach(settle => settle(shown));
       await shown.catch(() => {});
-      setTimeout(work, GAP_MS);
+      freeAt = Date.now() + GAP_MS;
+      timer = setTimeout(work, GAP_MS);
     }
   }
 
@@ -38,7 +43,7 @@ export function paced(display: (notice: Notice) => Promise<void>) {
           notice: inheritsRing ? {...notice, sound: 'ringing'} : notice,
           settle: [...(earlier?.settle ?? []), resolve],
         });
-        if (!isBusy) {
+        if (Date.now() >= freeAt) {
           work();
         }
       }),

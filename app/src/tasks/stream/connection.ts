@@ -9,6 +9,7 @@ const BACKOFF_MS = {first: SECOND_MS, last: 60 * SECOND_MS};
 const RENEW_AFTER = {characters: 512 * 1024, ms: 30 * MINUTE_MS};
 /** A stream that opens and is cut at once must not be retried in a tight loop. */
 const STEADY_AFTER_MS = 10 * SECOND_MS;
+const OUR_REFUSAL = /"code":\s*"unauthorized"/;
 
 export type StreamEvent = {
   [Name in keyof StreamEvents]: {name: Name; data: StreamEvents[Name]};
@@ -59,7 +60,12 @@ export class StreamConnection {
       read += text.length;
       if (text) {
         this.after(SILENCE_PATIENCE_MS, fail);
-        parser.feed(text);
+        try {
+          parser.feed(text);
+        } catch {
+          // Reading on would skip the rest of this piece. Starting again replays it.
+          fail();
+        }
       }
     };
 
@@ -73,12 +79,14 @@ export class StreamConnection {
         this.open();
       }
     };
+    // Only after a clean end: React Native puts an error's text in place of the response.
+    request.onload = readMore;
     request.onloadend = () => {
-      readMore();
       if (this.request !== request) {
         return;
       }
-      if (request.status === 401) {
+      // A 401 from a proxy or a Wi-Fi sign-in page says nothing about our session.
+      if (request.status === 401 && OUR_REFUSAL.test(request.responseText)) {
         this.close();
         this.options.onUnauthorized();
       } else {
@@ -100,6 +108,7 @@ export class StreamConnection {
     clearTimeout(this.timer);
     if (request) {
       request.onprogress = null;
+      request.onload = null;
       request.onloadend = null;
       request.abort();
     }

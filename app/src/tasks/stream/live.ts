@@ -33,14 +33,11 @@ export function createLive({
 }: LiveOptions) {
   const {dispatch, getState} = store;
   let polling: ReturnType<typeof setInterval> | undefined;
+  /** Polling may move the cursor on while the stream opens. */
+  let cursorSent: number | null = null;
 
   async function poll() {
-    // After a start with no connection there may be nothing to add changes to.
-    const {session, alerts} = getState();
-    const rest =
-      session.config && alerts.isLoaded
-        ? refresh.trackers()
-        : refresh.everything();
+    const rest = refresh.hasGaps() ? refresh.everything() : refresh.trackers();
     const [isAnswered] = await Promise.all([refresh.missedAlerts(), rest]);
     if (isAnswered) {
       onAlive();
@@ -57,6 +54,9 @@ export function createLive({
       case 'ready':
         stopPolling();
         syncClock(data.serverTime, true);
+        if (cursorSent !== null && data.cursor < cursorSent) {
+          push.rewindTo(data.cursor);
+        }
         push.startFrom(data.cursor);
         dispatch(streamChanged('open'));
         // Only now, so that no change falls between the list and the stream.
@@ -66,7 +66,7 @@ export function createLive({
       case 'heartbeat':
         syncClock(data.serverTime, false);
         // The stream does not repeat what a failed refresh left out.
-        if (getState().trackers.failure || getState().alerts.failure) {
+        if (refresh.hasGaps()) {
           refresh.everything();
         }
         onAlive();
@@ -92,12 +92,12 @@ export function createLive({
   const connection = new StreamConnection({
     target() {
       const {serverUrl, token} = getState().session;
-      const cursor = push.cursor();
+      cursorSent = push.cursor();
       return {
         url: `${serverUrl}/trackers/stream${isInBackground() ? '?only=alerts' : ''}`,
         headers: {
           Authorization: `Bearer ${token}`,
-          ...(cursor !== null && {'Last-Event-ID': String(cursor)}),
+          ...(cursorSent !== null && {'Last-Event-ID': String(cursorSent)}),
         },
       };
     },

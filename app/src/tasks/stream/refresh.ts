@@ -9,20 +9,31 @@ import type {LocalPushChannel} from '../push/localChannel';
 const AFRESH = {subscribe: false, forceRefetch: true};
 
 /** Asks the server for what the stream does not replay. Failures land in the store. */
-export function createRefresher({dispatch}: AppStore, push: LocalPushChannel) {
-  /** RTK Query would hand back a request under way, which may be from before the change. */
+export function createRefresher(
+  {dispatch, getState}: AppStore,
+  push: LocalPushChannel,
+) {
+  let hasInbox = false;
+
+  // RTK Query would hand back a request under way, which may be from before the
+  // change. So these two let that one finish first.
   async function trackers() {
     await dispatch(trackerApi.util.getRunningQueryThunk('trackers', undefined));
     await dispatch(trackerApi.endpoints.trackers.initiate(undefined, AFRESH));
   }
 
   async function inbox() {
+    await Promise.all([
+      dispatch(alertApi.util.getRunningQueryThunk('inboxPage', {})),
+      dispatch(alertApi.util.getRunningQueryThunk('pinnedAlerts', undefined)),
+    ]);
     dispatch(oldAlertsDropped(now()));
     const [page, pinned] = await Promise.all([
       dispatch(alertApi.endpoints.inboxPage.initiate({}, AFRESH)),
       dispatch(alertApi.endpoints.pinnedAlerts.initiate(undefined, AFRESH)),
     ]);
     push.receivePinned();
+    hasInbox = page.isSuccess && pinned.isSuccess;
     return page.isSuccess && pinned.isSuccess
       ? [...page.data, ...pinned.data]
       : null;
@@ -58,6 +69,16 @@ export function createRefresher({dispatch}: AppStore, push: LocalPushChannel) {
     trackers,
     inbox,
     missedAlerts,
+    /** Something has not been loaded yet, or failed when it was last asked for. */
+    hasGaps() {
+      const state = getState();
+      return (
+        !hasInbox ||
+        !state.alerts.isLoaded ||
+        state.trackers.failure !== null ||
+        state.session.config === null
+      );
+    },
     everything: () => Promise.all([trackers(), inbox(), account()]),
   };
 }
