@@ -1,6 +1,6 @@
 import {MAX_WINDOWS, type WindowTimes} from '@child-gps-tracker/core';
 import {useTranslation} from 'react-i18next';
-import AppText from '../../components/AppText';
+import Allowance from '../../components/Allowance';
 import Button from '../../components/Button';
 import Choice from '../../components/forms/Choice';
 import TwoWaySwitch from '../../components/forms/TwoWaySwitch';
@@ -75,12 +75,7 @@ const ScheduleFields = ({
             disabled={isFull}
             onPress={() => setWindows([...windows, newWindow(zone)])}
           />
-          <AppText look="small" centred>
-            {t(isFull ? 'schedule.full' : 'schedule.count', {
-              used: windows.length,
-              max: MAX_WINDOWS,
-            })}
-          </AppText>
+          <Allowance of="schedule" used={windows.length} max={MAX_WINDOWS} />
           <Choice
             label={t('schedule.zone')}
             options={zones.map(value => ({

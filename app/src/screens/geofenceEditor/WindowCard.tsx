@@ -19,6 +19,8 @@ import {WEEKDAYS, weekdayText, windowText} from '../../wording/schedule';
 import {PRESETS} from './draft';
 
 const PRESET_NAMES = Object.keys(PRESETS) as (keyof typeof PRESETS)[];
+/** Where seven thumb-sized chips do not fit in a row, it breaks before the weekend. */
+const DAY_GROUPS = [WEEKDAYS.slice(0, 5), WEEKDAYS.slice(5)];
 const USUAL_GRACE_MINUTES = 30;
 
 type Props = {
@@ -88,14 +90,18 @@ const WindowCard = ({
         ))}
       </Wrap>
       <Wrap style={styles.chips}>
-        {WEEKDAYS.map(day => (
-          <Chip
-            key={day}
-            label={weekdayText(day, 'EEEEEE')}
-            fullLabel={weekdayText(day, 'EEEE')}
-            isChosen={weekdays.includes(day)}
-            onPress={() => flip(day)}
-          />
+        {DAY_GROUPS.map(days => (
+          <View key={days[0]} style={[styles.days, {flexGrow: days.length}]}>
+            {days.map(day => (
+              <Chip
+                key={day}
+                label={weekdayText(day, 'EEEEEE')}
+                fullLabel={weekdayText(day, 'EEEE')}
+                isChosen={weekdays.includes(day)}
+                onPress={() => flip(day)}
+              />
+            ))}
+          </View>
         ))}
       </Wrap>
       <Problem text={problemOf('weekdays', t('schedule.days'))} />
@@ -146,6 +152,7 @@ const styles = StyleSheet.create({
   heading: {flexDirection: 'row', alignItems: 'center'},
   summary: {flex: 1},
   chips: {gap: space.xs},
+  days: {flexDirection: 'row', gap: space.xs},
   preset: {flexBasis: '40%'},
 });
 

@@ -1,6 +1,6 @@
 import {MAX_GEOFENCES} from '@child-gps-tracker/core';
 import {useTranslation} from 'react-i18next';
-import AppText from '../../components/AppText';
+import Allowance from '../../components/Allowance';
 import Button from '../../components/Button';
 import Empty from '../../components/Empty';
 import LinkBanner from '../../components/LinkBanner';
@@ -30,12 +30,11 @@ const Geofences = ({
         isOwner && (
           <>
             {geofences.length > 0 && (
-              <AppText look="small" centred>
-                {t(isFull ? 'geofences.full' : 'geofences.count', {
-                  used: geofences.length,
-                  max: MAX_GEOFENCES,
-                })}
-              </AppText>
+              <Allowance
+                of="geofences"
+                used={geofences.length}
+                max={MAX_GEOFENCES}
+              />
             )}
             <Button
               icon="plus"

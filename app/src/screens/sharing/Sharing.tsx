@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {sharingApi} from '../../api/sharing';
 import {colors} from '../../assets/theme';
-import AppText from '../../components/AppText';
+import Allowance from '../../components/Allowance';
 import Button from '../../components/Button';
 import Empty from '../../components/Empty';
 import TwoWaySwitch from '../../components/forms/TwoWaySwitch';
@@ -73,12 +73,7 @@ const Sharing = ({
       footer={
         <>
           {viewers && (
-            <AppText look="small" centred>
-              {t(isFull ? 'sharing.full' : 'sharing.count', {
-                used: viewers.length,
-                max: MAX_VIEWERS,
-              })}
-            </AppText>
+            <Allowance of="sharing" used={viewers.length} max={MAX_VIEWERS} />
           )}
           <Button
             icon="account-plus"
