@@ -1,7 +1,7 @@
 import {DAY_MS, MINUTE_MS, WEEK_MS} from '../durations';
 import type {Stretch, WindowTimes} from '../model/geofence';
 import {toTimestamp} from '../model/time';
-import {weekSpans, type WeekSpan} from '../week';
+import {weekSpans} from '../week';
 import {offsetAt} from './zone';
 
 export type Schedule = {
@@ -18,19 +18,8 @@ const FULL_CYCLE_MS = 54 * WEEK_MS;
 /** A weekly window may be skipped once by a clock change. */
 const LOOK_AROUND_MS = 15 * DAY_MS;
 
-const spansOfWindow = new WeakMap<WindowTimes, WeekSpan[]>();
-
-function spansOf(window: WindowTimes): WeekSpan[] {
-  let spans = spansOfWindow.get(window);
-  if (!spans) {
-    spans = weekSpans(window);
-    spansOfWindow.set(window, spans);
-  }
-  return spans;
-}
-
 /** Whether a window is open at this moment, and until when nothing can change that. */
-function lookAt(windows: WindowTimes[], at: number) {
+function measure(windows: WindowTimes[], at: number) {
   let open = false;
   let until = Infinity;
   for (const window of windows) {
@@ -38,7 +27,7 @@ function lookAt(windows: WindowTimes[], at: number) {
     const intoWeekMs = (at + offset.offsetMs - FIRST_MONDAY_MS) % WEEK_MS;
     const weekStart = at - intoWeekMs;
     until = Math.min(until, offset.until, weekStart + WEEK_MS);
-    for (const span of spansOf(window)) {
+    for (const span of weekSpans(window)) {
       const opens = weekStart + span.from * MINUTE_MS;
       const closes = weekStart + span.until * MINUTE_MS;
       if (at < closes) {
@@ -47,7 +36,19 @@ function lookAt(windows: WindowTimes[], at: number) {
       }
     }
   }
-  return {open, until};
+  return {open, from: at, until};
+}
+
+// Points come in order, so one answer serves them all until the next window's edge.
+const lastLooks = new WeakMap<WindowTimes[], ReturnType<typeof measure>>();
+
+function lookAt(windows: WindowTimes[], at: number) {
+  let look = lastLooks.get(windows);
+  if (!look || at < look.from || at >= look.until) {
+    look = measure(windows, at);
+    lastLooks.set(windows, look);
+  }
+  return look;
 }
 
 /** The first moment from `from` to `to` at which the windows are `open`, or not. */

@@ -43,8 +43,13 @@ begin
     'id', coalesce(new.id, old.id))::text);
   return null;
 end $$;
-create trigger announce after insert or update or delete on geofence
+create trigger announce after insert or delete on geofence
   for each row execute function announce_geofence();
+-- Apps never see the ringing or the timers, which change with every point of a quiet exit.
+create trigger announce_change after update on geofence for each row
+  when (to_jsonb(old) - '{ringing,deadline_at,timer_at}'::text[]
+    <> to_jsonb(new) - '{ringing,deadline_at,timer_at}'::text[])
+  execute function announce_geofence();
 
 create function announce_sign_out() returns trigger language plpgsql as $$
 begin
