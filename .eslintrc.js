@@ -11,7 +11,7 @@ module.exports = {
   overrides: [
     {files: ['*.js'], parserOptions: {requireConfigFile: false}},
     {
-      files: ['*.mjs', '*.mts'],
+      files: ['*.cjs', '*.mjs', '*.mts'],
       parser: '@typescript-eslint/parser',
       parserOptions: {sourceType: 'module', ecmaVersion: 'latest'},
     },

@@ -9,10 +9,10 @@ import {
   eventually,
   openTracker,
   secondsAgo,
-  useWorld,
+  setUpWorld,
 } from './support/world';
 
-const world = useWorld();
+const world = setUpWorld();
 
 const titles = async phone =>
   (await phone.notifications()).map(({title}) => title);

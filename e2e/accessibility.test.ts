@@ -2,9 +2,9 @@ import axe from 'axe-core';
 import {expect, test} from 'vitest';
 import {SMALL_PHONE} from './support/browser';
 import {busyFamily, tour} from './support/tour';
-import {useWorld} from './support/world';
+import {setUpWorld} from './support/world';
 
-const world = useWorld();
+const world = setUpWorld();
 
 async function findings(check, options?) {
   const phone = await world.open({viewport: SMALL_PHONE, ...options});

@@ -1,9 +1,9 @@
 import {expect, test} from 'vitest';
 import {north, PASSWORD} from '../server/test/support/client';
 import {startProcess} from '../server/test/support/command';
-import {eventually, openTracker, useWorld} from './support/world';
+import {eventually, openTracker, setUpWorld} from './support/world';
 
-const world = useWorld();
+const world = setUpWorld();
 
 async function watching() {
   const {owner, mia} = await world.family();

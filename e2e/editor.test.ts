@@ -12,10 +12,10 @@ import {
   openTracker,
   secondsAgo,
   swipe,
-  useWorld,
+  setUpWorld,
 } from './support/world';
 
-const world = useWorld();
+const world = setUpWorld();
 
 const centre = ({centerLat: lat, centerLng: lng}) => ({lat, lng});
 const handle = phone => phone.map().getByTitle('Centre of the geofence');

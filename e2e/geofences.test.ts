@@ -5,10 +5,10 @@ import {
   eventually,
   openTracker,
   secondsAgo,
-  useWorld,
+  setUpWorld,
 } from './support/world';
 
-const world = useWorld();
+const world = setUpWorld();
 
 test('the list follows the tracker, and a stale fix never reads as inside', async () => {
   const {owner, mia} = await world.family();

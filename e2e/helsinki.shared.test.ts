@@ -3,13 +3,13 @@ import {distanceM} from '@child-gps-tracker/core';
 import {expect, test} from 'vitest';
 import {runCommand} from '../server/test/support/command';
 import {addSchool} from './support/editor';
-import {useWorld} from './support/world';
+import {setUpWorld} from './support/world';
 
 const EXTRACT = fileURLToPath(
   new URL('../../shared/data/osm/helsinki-centre.osm.pbf', import.meta.url),
 );
 
-const world = useWorld();
+const world = setUpWorld();
 
 test('a parent makes a school geofence from a real address in 8 taps', async () => {
   expect(await runCommand(['import-places', EXTRACT], world.env)).toMatchObject(

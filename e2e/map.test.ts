@@ -6,10 +6,10 @@ import {
   openTracker,
   secondsAgo,
   swipe,
-  useWorld,
+  setUpWorld,
 } from './support/world';
 
-const world = useWorld();
+const world = setUpWorld();
 
 const label = (phone, name) => phone.map().getByRole('button', {name});
 

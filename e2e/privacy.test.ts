@@ -2,13 +2,13 @@ import {fileURLToPath} from 'node:url';
 import {expect, test} from 'vitest';
 import {startProcess} from '../server/test/support/command';
 import {busyFamily, tour} from './support/tour';
-import {useWorld} from './support/world';
+import {setUpWorld} from './support/world';
 
 const RECORDER = fileURLToPath(
   new URL('./support/recordConnections.cjs', import.meta.url),
 );
 
-const world = useWorld();
+const world = setUpWorld();
 
 test('the server contacts only its database, and the app only the server and the map provider', async () => {
   await world.server.stop();

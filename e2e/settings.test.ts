@@ -1,8 +1,8 @@
 import {expect, test} from 'vitest';
 import {PASSWORD} from '../server/test/support/client';
-import {eventually, openTracker, useWorld} from './support/world';
+import {eventually, openTracker, setUpWorld} from './support/world';
 
-const world = useWorld();
+const world = setUpWorld();
 
 async function inSettings() {
   const {owner, mia} = await world.family();

@@ -24,7 +24,7 @@ const npm = (cwd: string, ...words: string[]) =>
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 
-async function useProduct(url: string) {
+async function tryProduct(url: string) {
   const page = await (await fetch(url)).text();
   const [script = ''] = /\/assets\/[\w-]+\.js/.exec(page) ?? [];
   assert.equal(
@@ -71,7 +71,7 @@ async function check(name: string, source: string) {
   for await (const line of createInterface(server.stdout)) {
     const [, url] = /running at (\S+)/.exec(line) ?? [];
     if (url && server.pid) {
-      await useProduct(url).finally(() =>
+      await tryProduct(url).finally(() =>
         process.kill(-Number(server.pid), 'SIGTERM'),
       );
       server.stdout.resume();

@@ -5,8 +5,9 @@ import {ROOT} from './support.mjs';
 
 const STEPS = [
   'prettier --check --log-level warn .',
-  'eslint --max-warnings 0 --ext .js,.mjs,.ts,.mts,.tsx .',
+  'eslint --max-warnings 0 --ext .js,.cjs,.mjs,.ts,.mts,.tsx .',
   'tsc -p .',
+  'tsc -p bench',
   'tsc -p app',
   'tsc -p app/tsconfig.web.json',
   'jest -c app/jest.config.js',

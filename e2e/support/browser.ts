@@ -85,7 +85,7 @@ export async function openPhone(
     field: label => shown(page.getByLabel(label, {exact: true})),
     text: text =>
       shown(page.getByText(text, {exact: typeof text === 'string'})),
-    see: (text, options?) => phone.text(text).first().waitFor(options),
+    see: text => phone.text(text).first().waitFor(),
     seeNo: text => phone.text(text).first().waitFor({state: 'detached'}),
     mapFrame: () => shown(page.locator('iframe')),
     map: () => phone.mapFrame().contentFrame(),

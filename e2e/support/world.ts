@@ -9,7 +9,7 @@ export const eventually = (read, timeout = 20_000) =>
   expect.poll(read, {timeout});
 
 /** The built server in a process of its own, a map provider and a browser, for one file of tests. */
-export function useWorld() {
+export function setUpWorld() {
   const phones = [];
   const world = {
     async open(options?) {

@@ -1,5 +1,4 @@
 import {StyleSheet, View} from 'react-native';
-import {space} from '../../assets/theme';
 import AppText from '../AppText';
 import DateTimeInput, {type DateTimeInputProps} from './DateTimeInput';
 
