@@ -55,6 +55,12 @@ export function followLifecycle({
     }
   }
 
+  function beginAnew() {
+    // "Alerts have stopped" may still show from the last session.
+    push.notifier.clear();
+    return begin();
+  }
+
   async function end() {
     live.disconnect();
     dispatch(api.util.resetApiState());
@@ -109,7 +115,7 @@ export function followLifecycle({
     watch(
       store,
       ({session}) => session.token,
-      token => (token ? begin() : end()),
+      token => (token ? beginAnew() : end()),
     ),
     watch(store, selectTrackerIds, onTrackersChanged),
     stopNetInfo,

@@ -6,7 +6,14 @@ import type {AppStore} from '../../store/store';
 import {now} from '../clock';
 import type {LocalPushChannel} from '../push/localChannel';
 
-const AFRESH = {subscribe: false, forceRefetch: true};
+const AFRESH = {forceRefetch: true};
+
+/**
+ * Stays subscribed until the answer is in. Otherwise RTK Query, tidying up after
+ * the same request made just before, would silently cancel this one.
+ */
+const answerTo = <Result>(request: Promise<Result> & {unsubscribe(): void}) =>
+  request.finally(() => request.unsubscribe());
 
 /** Asks the server for what the stream does not replay. Failures land in the store. */
 export function createRefresher(
@@ -19,7 +26,9 @@ export function createRefresher(
   // change. So these two let that one finish first.
   async function trackers() {
     await dispatch(trackerApi.util.getRunningQueryThunk('trackers', undefined));
-    await dispatch(trackerApi.endpoints.trackers.initiate(undefined, AFRESH));
+    await answerTo(
+      dispatch(trackerApi.endpoints.trackers.initiate(undefined, AFRESH)),
+    );
   }
 
   async function inbox() {
@@ -29,8 +38,10 @@ export function createRefresher(
     ]);
     dispatch(oldAlertsDropped(now()));
     const [page, pinned] = await Promise.all([
-      dispatch(alertApi.endpoints.inboxPage.initiate({}, AFRESH)),
-      dispatch(alertApi.endpoints.pinnedAlerts.initiate(undefined, AFRESH)),
+      answerTo(dispatch(alertApi.endpoints.inboxPage.initiate({}, AFRESH))),
+      answerTo(
+        dispatch(alertApi.endpoints.pinnedAlerts.initiate(undefined, AFRESH)),
+      ),
     ]);
     push.receivePinned();
     hasInbox = page.isSuccess && pinned.isSuccess;
@@ -41,8 +52,10 @@ export function createRefresher(
 
   const account = () =>
     Promise.all([
-      dispatch(accountApi.endpoints.me.initiate(undefined, AFRESH)),
-      dispatch(accountApi.endpoints.config.initiate(undefined, AFRESH)),
+      answerTo(dispatch(accountApi.endpoints.me.initiate(undefined, AFRESH))),
+      answerTo(
+        dispatch(accountApi.endpoints.config.initiate(undefined, AFRESH)),
+      ),
     ]);
 
   /** What the stream would have sent. True if the server answered. */
@@ -55,8 +68,8 @@ export function createRefresher(
       }
       return known !== null;
     }
-    const {data, isSuccess} = await dispatch(
-      alertApi.endpoints.changedAlerts.initiate(cursor, AFRESH),
+    const {data, isSuccess} = await answerTo(
+      dispatch(alertApi.endpoints.changedAlerts.initiate(cursor, AFRESH)),
     );
     if (!isSuccess) {
       return false;
