@@ -3,7 +3,6 @@ import {CommandError} from '../errors';
 import {Extract, type Report} from '../places/import/extract';
 import {loadExtract} from '../places/import/load';
 import {OsmFile} from '../places/import/osmFile';
-import {loadTowns} from '../places/towns';
 import type {Settings} from '../settings';
 import {startProgress} from './progress';
 import {stopSignal} from './signals';
@@ -57,7 +56,7 @@ export async function importPlaces(
 ): Promise<void> {
   const stopped = stopSignal();
   const map = await OsmFile.open(file);
-  const extract = new Extract(await loadTowns());
+  const extract = new Extract();
   try {
     await step('Reading bytes', map.size, stopped, report =>
       extract.read(map, report),

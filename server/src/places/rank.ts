@@ -13,6 +13,7 @@ export const COST = {
   /** For all of a name left untyped; less for a part. */
   untypedName: 1.2,
   otherStart: 0.1,
+  rangeOfNumbers: 0.3,
   otherEntrance: 0.5,
   unknownNumber: 1,
   unfinishedNumber: 1.2,
@@ -29,7 +30,7 @@ const KIND_COST: Record<Kind, number> = {
   school: -0.3,
   spot: 0.25,
   stop: 0.45,
-  // The gazetteer covers the world, where nearly anything starts some town's name.
+  // Nearly anything starts the name of some town in the world. Near ones pay less.
   town: 1,
 };
 
@@ -135,11 +136,15 @@ function costOf(candidate: Candidate, search: Search): number {
       nameCost(name, outside, candidate, search) +
       (index > 0 ? COST.otherLanguage : 0),
   );
+  const distance = distanceCost(candidate, search.centre);
   return (
     Math.min(...byName) +
-    KIND_COST[kind] +
+    (kind === 'town' && search.centre
+      ? Math.min(KIND_COST.town, distance / 2)
+      : KIND_COST[kind]) +
+    (number && /\d ?[-–] ?\d/.test(label) ? COST.rangeOfNumbers : 0) +
     (isSeat ? COST.seat : 0) +
-    distanceCost(candidate, search.centre)
+    distance
   );
 }
 

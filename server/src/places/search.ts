@@ -3,7 +3,7 @@ import type {Db} from '../database/schema';
 import type {Kind} from './candidate';
 import {correctByImported, searchImported} from './imported';
 import {byCost, COST, type Ranked} from './rank';
-import {termsOf, type Term} from './terms';
+import {termsOf, withPairJoined, type Term} from './terms';
 import {loadTowns} from './towns';
 import {wordsOf} from './words';
 
@@ -69,6 +69,11 @@ export async function searchPlaces(
 
   const terms = termsOf(query);
   await look(terms, terms);
+  for (const joined of withPairJoined(terms)) {
+    if (!hasBetterThan(COST.typo)) {
+      await look(joined, joined);
+    }
+  }
   if (!hasBetterThan(COST.typo)) {
     const inMap = await correctByImported(db, terms);
     const inTowns = towns.correct(terms);

@@ -28,22 +28,37 @@ const SYNONYMS = [
   'mt mount',
 ].map(group => group.split(' '));
 
+const FILLERS = ['the', 'in', 'at', 'near'];
+
 const ALPHABETS = [
   'abcdefghijklmnopqrstuvwxyz',
   'абвгдежзиклмнопрстуфхцчшщъыьэюяієђјљњћџ',
   'αβγδεζηθικλμνξοπρστυφχψω',
 ];
 
+const toTerm = (word: string): Term => ({
+  word,
+  synonyms: SYNONYMS.filter(group => group.includes(word))
+    .flat()
+    .filter(other => other !== word),
+  corrections: [],
+});
+
+/** The last word is never a filler, since it may be the start of another. */
 export const termsOf = (query: string): Term[] =>
   wordsOf(query)
+    .filter(
+      (word, index, all) => !FILLERS.includes(word) || index === all.length - 1,
+    )
     .slice(0, MAX_TERMS)
-    .map(word => ({
-      word,
-      synonyms: SYNONYMS.filter(group => group.includes(word))
-        .flat()
-        .filter(other => other !== word),
-      corrections: [],
-    }));
+    .map(toTerm);
+
+/** Each way to read two neighbouring words as one. */
+export const withPairJoined = (terms: Term[]): Term[][] =>
+  terms.slice(1).flatMap(({word}, index) => {
+    const joined = terms[index]!.word + word;
+    return isNumber(joined) ? [] : [terms.toSpliced(index, 2, toTerm(joined))];
+  });
 
 /** Every spelling with one letter dropped, added, changed, or swapped with the next. */
 export function oneTypoFrom(word: string): string[] {

@@ -1,5 +1,4 @@
 import type {LatLng} from '@child-gps-tracker/core';
-import type {Towns} from '../towns';
 import {featureOf, type Feature} from './features';
 import {Geometry} from './geometry';
 import {Localities} from './localities';
@@ -16,13 +15,9 @@ const AREA_RELATION = /^(multipolygon|site|building)$/;
 
 /** What a map file holds that can be searched for. */
 export class Extract {
-  readonly localities: Localities;
+  readonly localities = new Localities();
   private readonly streets = new Spool<Located>();
   private readonly others = new Spool<Located>();
-
-  constructor(towns: Towns) {
-    this.localities = new Localities(towns);
-  }
 
   get length(): number {
     return this.streets.length + this.others.length;

@@ -26,8 +26,6 @@ export class Localities {
   private readonly countries = new LRUCache<number, string>({max: 50_000});
   private readonly known = new LRUCache<number, Locality>({max: 50_000});
 
-  constructor(private readonly towns: Towns) {}
-
   learn({lat, lng, town, named}: Located): void {
     const reachM = named?.kind === 'town' && REACH_M[named.category!];
     if (reachM) {
@@ -43,7 +41,7 @@ export class Localities {
   }
 
   /** By the neighbours' addresses, else the map's settlements, else the gazetteer. */
-  at(point: LatLng): Locality {
+  at(point: LatLng, towns: Towns): Locality {
     const block = BLOCKS.of(point);
     let locality = this.known.get(block);
     if (!locality) {
@@ -51,8 +49,8 @@ export class Localities {
         this.votes.get(block)?.town ??
         this.votedAround(point) ??
         this.settlementAt(point) ??
-        this.towns.nearest(point)?.name;
-      locality = {town, country: this.countryAt(point)};
+        towns.nearest(point)?.name;
+      locality = {town, country: this.countryAt(point, towns)};
       this.known.set(block, locality);
     }
     return locality;
@@ -70,11 +68,11 @@ export class Localities {
       .sort((a, b) => a.share - b.share)[0]?.name;
   }
 
-  private countryAt(point: LatLng) {
+  private countryAt(point: LatLng, towns: Towns) {
     const district = DISTRICTS.of(point);
     const country =
       this.countries.get(district) ??
-      this.towns.nearest(point)?.region.country ??
+      towns.nearest(point)?.region.country ??
       '';
     this.countries.set(district, country);
     return country;
