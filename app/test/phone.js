@@ -1,10 +1,11 @@
 /* eslint-env jest */
 import {accountApi} from '../src/api/account';
 import {serverChosen} from '../src/store/session';
+import {syncClock} from '../src/tasks/clock';
 import {keepAlive} from '../src/tasks/keepAlive';
 import {startServices} from '../src/tasks/services';
 import {networking} from './native/networking';
-import {SERVER_URL} from './samples';
+import {iso, SERVER_URL} from './samples';
 
 export const pass = (ms = 1000) => jest.advanceTimersByTimeAsync(ms);
 
@@ -21,6 +22,7 @@ export async function kill() {
   await running?.stop();
   running = null;
   await keepAlive.stop();
+  syncClock(iso(), true);
   networking.forgetAll();
   jest.clearAllTimers();
 }
