@@ -68,7 +68,7 @@ export class Hub implements Listener {
       stream.beatIfDue(now);
       stream.throttle
         .release(now)
-        .forEach(id => this.outbox.trackers.add(id, stream));
+        .forEach(id => this.outbox.addTracker(id, stream));
     }
     this.work();
   }
@@ -84,9 +84,7 @@ export class Hub implements Listener {
 
   private get hasWork() {
     const queued =
-      this.notices.length +
-      this.catchUps.length +
-      this.outbox.trackerIds.length;
+      this.notices.length + this.catchUps.length + this.outbox.size;
     return queued > 0 || this.hasNewAlerts;
   }
 
@@ -100,7 +98,11 @@ export class Hub implements Listener {
         // One catch-up a round, so that a crowd reconnecting does not delay an SOS.
         this.notices.splice(0).forEach(notice => this.route(notice));
         await this.sendNewAlerts();
-        await this.sendOutbox();
+        await this.outbox.sendSome(
+          this.services.db,
+          this.audience,
+          this.services.clock(),
+        );
         await this.catchUps.shift()?.();
       } catch (error) {
         logFault('sending stream events', error);
@@ -120,20 +122,20 @@ export class Hub implements Listener {
         for (const id of notice.ids) {
           for (const stream of audience.byTracker.get(id)) {
             if (stream.throttle.admit(id, this.services.clock())) {
-              outbox.trackers.add(id, stream);
+              outbox.addTracker(id, stream);
             }
           }
         }
         break;
       case 'geofence':
         if (audience.byTracker.get(notice.trackerId).size > 0) {
-          outbox.geofences.add(notice.trackerId, notice.id);
+          outbox.addGeofence(notice.trackerId, notice.id);
         }
         break;
       case 'joined':
         for (const stream of audience.byUser.get(notice.userId)) {
           audience.follow(stream, notice.trackerId);
-          outbox.trackers.add(notice.trackerId, stream);
+          outbox.addTracker(notice.trackerId, stream);
         }
         break;
       case 'left':
@@ -172,14 +174,6 @@ export class Hub implements Listener {
         .flatMap(userId => [...this.audience.byUser.get(userId)])
         .filter(({isLive}) => isLive)
         .forEach(stream => stream.sendAlert(alert));
-    }
-  }
-
-  private async sendOutbox() {
-    const {outbox} = this;
-    if (outbox.trackerIds.length > 0) {
-      this.outbox = new Outbox();
-      await outbox.send(this.services.db, this.audience, this.services.clock());
     }
   }
 
