@@ -1,5 +1,4 @@
 import {MINUTE_MS, STALE_AFTER_MS} from '@child-gps-tracker/core';
-import {set} from 'date-fns';
 import type {RoutePoint} from '../../api/trackers';
 import type {Route} from '../../components/map/bridge';
 
@@ -18,12 +17,13 @@ export function linesOf(points: RoutePoint[]): Route['lines'] {
 /** By the phone's wall clock, so that a day of 23 or 25 hours is whole. The last minute counts. */
 export function rangeOf(day: Date, fromMinute: number, toMinute: number) {
   const at = (minute: number) =>
-    set(day, {
-      hours: 0,
-      minutes: minute,
-      seconds: 0,
-      milliseconds: 0,
-    }).getTime();
+    new Date(
+      day.getFullYear(),
+      day.getMonth(),
+      day.getDate(),
+      0,
+      minute,
+    ).getTime();
   return {
     from: at(fromMinute),
     to: Math.max(at(toMinute) + MINUTE_MS, at(toMinute + 1)),
