@@ -1,10 +1,10 @@
 import type {CreateNotifier, Permission} from './types';
 
-/** Phones' browsers have the API but refuse its constructor. Until granted, trying it shows nothing. */
+/** Phones' browsers have the API but refuse its constructor. Before the prompt, trying it shows nothing. */
 function isSupported(): boolean {
   try {
     return (
-      Notification.permission === 'granted' || Boolean(new Notification(''))
+      Notification.permission !== 'default' || Boolean(new Notification(''))
     );
   } catch {
     return false;
