@@ -10,7 +10,7 @@ import * as v from 'valibot';
 import {requireRole} from '../access';
 import {badInput} from '../errors';
 import {IdParams, type Api} from '../http/api';
-import {readPositions} from './read';
+import {readHistoryJson} from './history';
 
 // An unescaped "+02:00" arrives in a query as " 02:00".
 const queryTime = v.pipe(
@@ -36,7 +36,7 @@ export function positionRoutes(app: Api): void {
         querystring: RangeQuery,
       },
     },
-    request =>
+    (request, reply) =>
       request.asUser(async scope => {
         const {id} = request.params;
         await requireRole(scope, id, 'viewer');
@@ -50,7 +50,8 @@ export function positionRoutes(app: Api): void {
             `must be at most ${MAX_HISTORY_RANGE_MS / HOUR_MS} hours after from`,
           );
         }
-        return readPositions(scope.db, id, {
+        reply.type('application/json; charset=utf-8');
+        return readHistoryJson(scope.db, id, {
           from: Math.max(from, scope.now - RETENTION_MS),
           to,
         });

@@ -1,26 +1,33 @@
 import {
+  HOUR_MS,
   MINUTE_MS,
   SECOND_MS,
   toTimestamp,
   type Timestamp,
 } from '@child-gps-tracker/core';
 
-const SECONDS_LENGTH = '00.000Z'.length;
+const AFTER_HOUR = '00:00.000Z'.length;
+
+const padded = (count: number, width: number) =>
+  Array.from({length: count}, (_, i) => String(i).padStart(width, '0'));
+const TWO_DIGITS = padded(60, 2);
+const THREE_DIGITS = padded(SECOND_MS, 3);
 
 /**
- * Gives `toTimestamp` for a run of nearby times. Formatting a date was the
- * largest cost of a day's history, and here it happens once a minute.
+ * Gives `toTimestamp` for a run of nearby times. Formatting a date for each
+ * would be the largest cost of a day's history, so it is done once an hour.
  */
 export function timestampsInOrder(): (at: number) => Timestamp {
-  let minute = NaN;
-  let upToMinute = '';
+  let hour = NaN;
+  let upToHour = '';
   return at => {
-    const ms = at % MINUTE_MS;
-    if (at - ms !== minute) {
-      minute = at - ms;
-      upToMinute = toTimestamp(minute).slice(0, -SECONDS_LENGTH);
+    if (!(at >= hour && at < hour + HOUR_MS)) {
+      hour = at - (at % HOUR_MS);
+      upToHour = toTimestamp(hour).slice(0, -AFTER_HOUR);
     }
-    const seconds = `${Math.floor(ms / SECOND_MS)}`.padStart(2, '0');
-    return `${upToMinute}${seconds}.${`${ms % SECOND_MS}`.padStart(3, '0')}Z`;
+    const ms = Math.trunc(at - hour);
+    const minutes = TWO_DIGITS[Math.trunc(ms / MINUTE_MS)];
+    const seconds = TWO_DIGITS[Math.trunc(ms / SECOND_MS) % 60];
+    return upToHour + `${minutes}:${seconds}.${THREE_DIGITS[ms % SECOND_MS]}Z`;
   };
 }
