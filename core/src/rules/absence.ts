@@ -1,12 +1,19 @@
 import type {Circle} from '../distance';
+import {SECOND_MS} from '../durations';
 import {STALE_AFTER_MS} from '../limits';
 import type {Absence} from '../model/alert';
 import type {Deadline} from '../schedule/deadlines';
 import {locate, type TimedFix} from './geofence';
 
+/** A deadline at the window's very start leaves no time for a fix, so it looks back this far. */
+const LEAST_TIME_TO_ARRIVE_MS = 30 * SECOND_MS;
+
+const arrivalsCountFrom = ({opensAt, at}: Deadline) =>
+  Math.min(opensAt, at - LEAST_TIME_TO_ARRIVE_MS);
+
 /** The earliest fix that `judgeAbsence` has a use for. */
-export const absenceLooksFrom = ({opensAt}: Deadline, now: number) =>
-  Math.min(opensAt, now - STALE_AFTER_MS);
+export const absenceLooksFrom = (deadline: Deadline, now: number) =>
+  Math.min(arrivalsCountFrom(deadline), now - STALE_AFTER_MS);
 
 /**
  * Why the child counts as absent, or null if they have come.
@@ -14,23 +21,20 @@ export const absenceLooksFrom = ({opensAt}: Deadline, now: number) =>
  */
 export function judgeAbsence(
   circle: Circle,
-  {opensAt}: Deadline,
+  deadline: Deadline,
   fixes: TimedFix[],
   now: number,
 ): Absence | null {
-  let fresh: 'inside' | 'outside' | undefined;
+  const countsFrom = arrivalsCountFrom(deadline);
+  let isElsewhere = false;
   for (const fix of fixes) {
     const state = locate(circle, fix)?.state;
-    if (state === 'inside' && fix.at >= opensAt) {
+    if (state === 'inside' && fix.at >= countsFrom) {
       return null;
     }
-    if (state && now - fix.at <= STALE_AFTER_MS) {
-      fresh = state;
+    if (state) {
+      isElsewhere = state === 'outside' && now - fix.at <= STALE_AFTER_MS;
     }
   }
-  // A deadline in the window's first minutes may come before its first fix.
-  if (fresh === 'inside') {
-    return null;
-  }
-  return fresh ? 'elsewhere' : 'no_fresh_fix';
+  return isElsewhere ? 'elsewhere' : 'no_fresh_fix';
 }

@@ -81,6 +81,14 @@ describe('expected by 08:30', () => {
     expect(absencesOf(tracker)).toEqual(absences);
   });
 
+  test('a fresh fix from before the window is no arrival a minute into it', () => {
+    const tracker = newTracker({geofences: [expecting('08:01')]}).walk(
+      [0],
+      -10,
+    );
+    expect(absencesOf(tracker.waitUntil(after(60)))).toEqual(['no_fresh_fix']);
+  });
+
   test('a child seen inside just before the window opens is not absent as it opens', () => {
     const tracker = newTracker({geofences: [expecting('08:00')]}).walk(
       [0],
