@@ -113,8 +113,7 @@ const ROUTES = {
   'DELETE /geofences/:id': {statuses: ownerOnly(204)},
   'GET /trackers/:id/invites': {statuses: ownerOnly(200)},
   'POST /trackers/:id/invites': {statuses: ownerOnly(201)},
-  // A 403 would tell a viewer that a guessed code is good.
-  'DELETE /invites/:code': {statuses: [401, 404, 404, 404, 204]},
+  'DELETE /invites/:code': {statuses: ownerOnly(204)},
   // The stranger uses the code up.
   'POST /invites/:code/redeem': {statuses: [401, 200, 404, 404, 404]},
   'GET /trackers/:id/members': {statuses: ownerOnly(200)},

@@ -72,11 +72,29 @@ export async function createInvite(
   }
 }
 
+/** Looked up as the owner: row-level security hides invites from a viewer, who is owed a 403. */
+export async function trackerOfInvite(
+  owner: Db,
+  code: string,
+): Promise<string> {
+  const {trackerId} = await owner
+    .selectFrom('invite')
+    .select('trackerId')
+    .where('code', '=', code)
+    .executeTakeFirstOrThrow(
+      // The very answer that a stranger gets for a good code.
+      () => notFound('tracker'),
+    );
+  return trackerId;
+}
+
 export async function revokeInvite(
-  {db}: UserScope,
+  scope: UserScope,
+  trackerId: string,
   code: string,
 ): Promise<void> {
-  await db
+  await requireRole(scope, trackerId, 'owner');
+  await scope.db
     .updateTable('invite')
     .set({state: 'revoked'})
     .where('code', '=', code)

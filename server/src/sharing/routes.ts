@@ -7,12 +7,13 @@ import {
   readPendingInvites,
   redeemInvite,
   revokeInvite,
+  trackerOfInvite,
 } from './invites';
 import {readMembers, revokeViewer} from './members';
 
 const MemberParams = field.object({id: field.uuid, userId: field.uuid});
 
-export function sharingRoutes(app: Api, {settings}: Services): void {
+export function sharingRoutes(app: Api, {settings, db}: Services): void {
   const limitGuesses = createLimiter(
     app,
     settings,
@@ -40,7 +41,9 @@ export function sharingRoutes(app: Api, {settings}: Services): void {
     '/invites/:code',
     {schema: {summary: 'Revoke an invite', params: InviteCodeSchema}},
     async (request, reply) => {
-      await request.asUser(scope => revokeInvite(scope, request.params.code));
+      const {code} = request.params;
+      const trackerId = await trackerOfInvite(db, code);
+      await request.asUser(scope => revokeInvite(scope, trackerId, code));
       reply.code(204);
     },
   );
