@@ -176,6 +176,7 @@ export class Server {
       }),
       members: () => [],
       invites: () => [],
+      search: () => [],
     };
     return routes[parts[parts.length - 1]]();
   }

@@ -38,6 +38,8 @@ const PlaceSearch = ({mapCentre, onPick, children}: Props) => {
   const {data, isError, isFetching} = geofenceApi.useSearchQuery(
     isSearching ? {q, ...search.near} : skipToken,
   );
+  // A server's first search takes seconds to load its towns, best spent before the parent types.
+  geofenceApi.useSearchQuery({q: ''});
   const places = isSearching && !isError ? data : undefined;
 
   const type = (typed: string) => {

@@ -59,9 +59,7 @@ const MarkerPin = ({
     <View style={styles.column} testID={`marker-${id}`}>
       {level !== null && (
         <>
-          <Part
-            {...press}
-            role={canPress ? 'button' : undefined}>
+          <Part {...press} role={canPress ? 'button' : undefined}>
             <View style={styles.label}>
               <View style={[styles.dot, {backgroundColor: color}]} />
               <Text
