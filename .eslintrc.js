@@ -3,6 +3,7 @@ module.exports = {
   extends: '@react-native',
   ignorePatterns: [
     'dist/',
+    'app/build/',
     'data/',
     '*.generated.ts',
     'app/ios/',
