@@ -38,3 +38,16 @@ test('the server contacts only its database, and the app only the server and the
   expect(contacts.length).toBeGreaterThan(0);
   expect(contacts.filter(target => !isOwn(target))).toEqual([]);
 }, 180_000);
+
+test("the app's files may be cached, and the API's answers may not", async () => {
+  const {url} = world.server;
+  const [script] = /\/assets\/[\w-]+\.js/.exec(await (await fetch(url)).text());
+  const policyOf = async path =>
+    (await fetch(url + path)).headers.get('cache-control');
+  expect(await policyOf('/')).toBe('no-cache');
+  expect(await policyOf(script)).toContain('immutable');
+
+  const {owner} = await world.family();
+  const {headers} = await owner.call('GET', '/trackers');
+  expect(headers.get('cache-control')).toBe('no-store');
+});

@@ -55,8 +55,11 @@ export async function buildApp(services: Services): Promise<Api> {
   await app.register(async (open: Api) => {
     await protectPages(open, settings);
     await open.register(rateLimit, {global: false});
-    open.addHook('onRequest', async (_request, reply) => {
-      reply.header('cache-control', 'no-store');
+    open.addHook('onRequest', async (request, reply) => {
+      // Only the web app's own files may be cached: answers hold positions.
+      if (request.routeOptions.url !== '/*') {
+        reply.header('cache-control', 'no-store');
+      }
     });
     await siteRoutes(open, services);
     signInRoutes(open, services);

@@ -30,6 +30,8 @@ export const protectPages = (app: Api, {tileUrl}: Settings) =>
         frameAncestors: ["'self'"],
       },
     },
+    // Other names under the same domain are not ours to force onto HTTPS.
+    strictTransportSecurity: {includeSubDomains: false},
     // OpenStreetMap refuses tile requests that carry no Referer.
     referrerPolicy: {policy: 'origin'},
   });
