@@ -59,6 +59,11 @@ test.runIf(process.platform === 'linux')(
 
     limitFileSize(1);
     expect(new Set(await running)).toEqual(new Set([503]));
+    // Points may have failed at growing their table, which the database outlives.
+    // This change needs no new page, so it fails at the commit, which is fatal.
+    expect((await parent.call('PATCH', '/me', {units: 'mph'})).status).toBe(
+      503,
+    );
     await stream.ended;
     expect((await server.call('GET', '/health')).status).toBe(503);
     expect((await tracker.tryPost({sos: true})).status).toBe(503);
