@@ -1,4 +1,4 @@
-import {createWriteStream, renameSync, rmSync} from 'node:fs';
+import {createWriteStream, openSync, renameSync, rmSync} from 'node:fs';
 import {dirname} from 'node:path';
 import {pipeline} from 'node:stream/promises';
 import {createGzip} from 'node:zlib';
@@ -18,10 +18,12 @@ export async function writeBackup(
 ): Promise<void> {
   const draft = `${file}.${process.pid}.partial`;
   try {
+    // Left to the stream, the file could be made after an early failure's clean-up.
+    const fd = openSync(draft, 'wx', 0o600);
     await pipeline(
       asLines(values),
       createGzip(),
-      createWriteStream(draft, {flags: 'wx', mode: 0o600, flush: true}),
+      createWriteStream(draft, {fd, flush: true}),
       {signal},
     );
     renameSync(draft, file);

@@ -1,3 +1,4 @@
+import {scrypt} from 'node:crypto';
 import {
   existsSync,
   mkdirSync,
@@ -6,7 +7,9 @@ import {
   statSync,
   writeFileSync,
 } from 'node:fs';
+import {readdir} from 'node:fs/promises';
 import {join} from 'node:path';
+import {promisify} from 'node:util';
 import {gunzipSync, gzipSync} from 'node:zlib';
 import {sql} from 'kysely';
 import {
@@ -234,10 +237,13 @@ test('a backup that fails leaves no file', async () => {
     yield 'a first line';
     throw new Error('lost the database');
   }
+  // Hashing takes all of Node's file threads, as a slow disk would.
+  const slowDisk = Array.from({length: 8}, () => promisify(scrypt)('', '', 8));
   await expect(writeBackup(join(folder, 'failed'), failing())).rejects.toThrow(
     'lost the database',
   );
-  expect(readdirSync(folder)).toEqual(before);
+  await Promise.all(slowDisk);
+  expect(await readdir(folder)).toEqual(before);
 });
 
 test('the server works on during a backup, which stays consistent', async () => {
