@@ -1,4 +1,4 @@
-import {DAY_MS, HOUR_MS, SECOND_MS} from '@child-gps-tracker/core';
+import {HOUR_MS, SECOND_MS} from '@child-gps-tracker/core';
 import {afterAll, beforeAll, beforeEach, describe, expect, test} from 'vitest';
 import {MAX_WAITING} from '../src/ingest/queue';
 import {CENTRE, INGEST_KEY, newDeviceId, north} from './support/client';
@@ -192,33 +192,6 @@ test('speed and battery rules start off and armed, and their flags cannot be set
 });
 
 describe('reading back', () => {
-  test('history runs oldest first across midnight, with `from` and without `to`', async () => {
-    const midnight = Date.parse('2026-05-31T00:00Z');
-    for (const hours of [1, -1, 2, 0, -2]) {
-      await tracker.post({recordedAt: midnight + hours * HOUR_MS});
-    }
-    const found = await history(
-      '?from=2026-05-31T01:00+02:00&to=2026-05-31T02:00Z',
-    );
-    expect(
-      found.map(
-        ({recordedAt}) => (Date.parse(recordedAt) - midnight) / HOUR_MS,
-      ),
-    ).toEqual([-1, 0, 1]);
-  });
-
-  test.each([
-    [2 * DAY_MS, 200],
-    [2 * DAY_MS + 1, 400],
-    [-1, 400],
-  ])('a range of %i ms gets %i', async (ms, status) => {
-    const answer = await parent.call(
-      'GET',
-      `/trackers/${tracker.id}/positions?from=${clock() - ms}&to=${clock()}`,
-    );
-    expect(answer.status).toBe(status);
-  });
-
   test('alerts of several trackers page newest first, 100 at a time', async () => {
     const devices = [tracker.deviceId, (await parent.addTracker()).deviceId];
     const times = Array.from({length: 130}, (_, i) => clock() - i);

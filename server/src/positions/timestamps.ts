@@ -1,17 +1,25 @@
 import {
   HOUR_MS,
-  MINUTE_MS,
   SECOND_MS,
   toTimestamp,
   type Timestamp,
 } from '@child-gps-tracker/core';
 
 const AFTER_HOUR = '00:00.000Z'.length;
+const AFTER_SECOND = '.000Z'.length;
 
-const padded = (count: number, width: number) =>
-  Array.from({length: count}, (_, i) => String(i).padStart(width, '0'));
-const TWO_DIGITS = padded(60, 2);
-const THREE_DIGITS = padded(SECOND_MS, 3);
+/** The characters from `start` to `end` of each of `count` times, a `step` apart. */
+const partsOf = (count: number, step: number, start: number, end?: number) =>
+  Array.from({length: count}, (_, i) =>
+    toTimestamp(i * step).slice(start, end),
+  );
+const SECONDS = partsOf(
+  HOUR_MS / SECOND_MS,
+  SECOND_MS,
+  -AFTER_HOUR,
+  -AFTER_SECOND,
+);
+const MILLISECONDS = partsOf(SECOND_MS, 1, -AFTER_SECOND);
 
 /**
  * Gives `toTimestamp` for a run of nearby times. Formatting a date for each
@@ -26,8 +34,10 @@ export function timestampsInOrder(): (at: number) => Timestamp {
       upToHour = toTimestamp(hour).slice(0, -AFTER_HOUR);
     }
     const ms = Math.trunc(at - hour);
-    const minutes = TWO_DIGITS[Math.trunc(ms / MINUTE_MS)];
-    const seconds = TWO_DIGITS[Math.trunc(ms / SECOND_MS) % 60];
-    return upToHour + `${minutes}:${seconds}.${THREE_DIGITS[ms % SECOND_MS]}Z`;
+    return (
+      upToHour +
+      SECONDS[Math.trunc(ms / SECOND_MS)] +
+      MILLISECONDS[ms % SECOND_MS]
+    );
   };
 }
