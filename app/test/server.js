@@ -105,6 +105,8 @@ export class Server {
       return;
     } else if (!isAllowed) {
       exchange.answer(401, '{"code":"unauthorized","message":"Sign in."}');
+    } else if (pathname === '/auth/signout') {
+      exchange.answer(204, '');
     } else if (pathname === STREAM) {
       this.openStream(exchange);
     } else {
@@ -147,7 +149,6 @@ export class Server {
     const parts = pathname.split('/');
     const routes = {
       signin: () => ({token: TOKEN, user: aUser()}),
-      signout: () => ({}),
       me: aUser,
       config: aConfig,
       trackers: () => this.trackers,

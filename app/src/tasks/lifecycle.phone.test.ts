@@ -87,6 +87,28 @@ test('signing out leaves nothing running, showing or saved', async () => {
   expect(server.streams).toEqual([]);
 });
 
+test.each([
+  ['no connection', 'refuse'],
+  ['a Wi-Fi sign-in page', [200, '<html>']],
+  ['a database that is down', [503, '{"code":"unavailable"}']],
+])(
+  'a sign-out that meets %s reaches the server later',
+  async (_what, fault) => {
+    const {store} = await launchSignedIn();
+    server.fault = () => fault;
+    store.dispatch(signOut());
+    await pass();
+    expect(await saved()).not.toMatch(/token-1/);
+    server.mend();
+    await pass(300_000);
+    expect(
+      server
+        .requestsFor('/auth/signout')
+        .map(({headers}) => headers.authorization),
+    ).toEqual(['Bearer token-1', 'Bearer token-1']);
+  },
+);
+
 test('a 401 clears the cache, says that alerts have stopped, and is not retried', async () => {
   const {store} = await launchSignedIn();
   server.raise();
