@@ -16,7 +16,11 @@ const translation = {
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: {translation: typeof translation};
+    defaultNS: 'translation';
+    resources: {
+      translation: typeof translation;
+      messages: Record<string, string>;
+    };
   }
 }
 
@@ -30,3 +34,16 @@ i18next.use(initReactI18next).init({
 
 /** For wording made outside components, such as notifications. */
 export const {t} = i18next;
+
+/**
+ * For the words of the shared schemas and of the server. They come in English,
+ * and are their own keys in a language's `messages`.
+ */
+export const translateMessage = (message: string): string =>
+  t(message, {
+    ns: 'messages',
+    defaultValue: message,
+    keySeparator: false,
+    nsSeparator: false,
+    skipInterpolation: true,
+  });

@@ -1,5 +1,5 @@
 import type {Failure} from '../api/failure';
-import {t} from '../assets/i18n';
+import {t, translateMessage} from '../assets/i18n';
 
 export function failureText({code, message}: Failure): string {
   switch (code) {
@@ -10,7 +10,7 @@ export function failureText({code, message}: Failure): string {
     case 'too_large':
     case 'unsupported_type':
     case 'impossible_clock':
-      return message;
+      return translateMessage(message);
     default:
       return t(`failure.${code}`);
   }

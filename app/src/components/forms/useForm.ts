@@ -7,7 +7,7 @@ import {
 } from 'formik';
 import * as v from 'valibot';
 import {asFailure} from '../../api/failure';
-import {t} from '../../assets/i18n';
+import {t, translateMessage} from '../../assets/i18n';
 import {failureText} from '../../wording/failure';
 import {showProblem} from '../toasts';
 
@@ -35,7 +35,11 @@ export function useForm<
         FormikErrors<Values>
       >(
         (errors, issue) =>
-          setIn(errors, v.getDotPath(issue) ?? 'form', issue.message),
+          setIn(
+            errors,
+            v.getDotPath(issue) ?? 'form',
+            translateMessage(issue.message),
+          ),
         {},
       ),
     async onSubmit(values, {setFieldError}) {
