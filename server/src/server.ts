@@ -2,7 +2,7 @@ import type {AddressInfo} from 'node:net';
 import {HOUR_MS, SECOND_MS} from '@child-gps-tracker/core';
 import {argon2Passwords, type Passwords} from './accounts/passwords';
 import {noteUse} from './accounts/sessions';
-import {connect} from './database/connect';
+import {dbOver, openPool} from './database/connect';
 import {listen} from './database/notices';
 import {openDatabase} from './database/open';
 import {CommandError} from './errors';
@@ -34,13 +34,17 @@ export async function startServer(
   const database = await openDatabase(settings, {inMemory});
   const {db, address} = database;
   // Connections of their own, so that busy readers cannot keep an SOS waiting.
-  const alertsDb = connect(address, 3, {patienceMs: DATABASE_PATIENCE_MS});
-  const recorder = new Recorder(alertsDb);
+  const alertsPool = openPool(address, 3, {
+    patienceMs: DATABASE_PATIENCE_MS,
+    pipeline: true,
+  });
+  const alertsDb = dbOver(alertsPool);
+  const recorder = new Recorder(alertsPool);
   const hub = new Hub({db: alertsDb, clock});
-  const ingest = new IngestQueue(recorder);
+  const ingest = new IngestQueue(recorder, clock);
   const services: Services = {settings, db, clock, passwords, ingest, hub};
   const closeDatabase = async () => {
-    await alertsDb.destroy();
+    await alertsPool.end();
     await database.close();
   };
   const app = await buildApp(services).catch(async error => {

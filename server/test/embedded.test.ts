@@ -5,10 +5,11 @@ import {HOUR_MS, MINUTE_MS} from '@child-gps-tracker/core';
 import {sql} from 'kysely';
 import pg from 'pg';
 import {afterAll, beforeAll, expect, test, vi} from 'vitest';
-import {connect, isOutage} from '../src/database/connect';
+import {dbOver, isOutage, openPool} from '../src/database/connect';
 import {openPglite} from '../src/database/embedded/pglite';
 import {startUpkeep} from '../src/database/embedded/upkeep';
 import {openDatabase} from '../src/database/open';
+import {readThenWrite} from '../src/database/pipelined';
 import {newPlace} from './support/place';
 
 let place, database;
@@ -80,19 +81,21 @@ test('thousands of failed statements wear nothing out', async () => {
 });
 
 test('a database that stays silent counts as down, and nothing is left half done', async () => {
-  const impatient = connect(database.address, 1, {patienceMs: 50});
+  const impatient = openPool(database.address, 1, {
+    patienceMs: 50,
+    pipeline: true,
+  });
   const blocker = await newClient();
   await blocker.query('begin');
-  const failure = await impatient
-    .transaction()
-    .execute(db => rows('insert into scratch values (3)', db))
-    .catch(error => error);
+  const failure = await readThenWrite(impatient, async () => ({
+    writes: [sql`insert into scratch values (3)`],
+  })).catch(error => error);
   expect(isOutage(failure)).toBe(true);
   await blocker.end();
   await expect
-    .poll(() => value('select count(*) from scratch', impatient))
+    .poll(() => value('select count(*) from scratch', dbOver(impatient)))
     .toBe(0);
-  await impatient.destroy();
+  await impatient.end();
 });
 
 test('upkeep checkpoints, and frees dead rows', async () => {

@@ -239,6 +239,32 @@ describe('under strain', () => {
     ]);
   });
 
+  test('while the disk takes no points, /health does not say that all is well', async () => {
+    const {db} = server.services;
+    const health = async () => (await server.call('GET', '/health')).status;
+    const failOnce = async () => {
+      await rowsOf(
+        db,
+        `create function no_room() returns trigger language plpgsql as $$ begin raise disk_full; end $$;
+        create trigger no_room before insert on position execute function no_room()`,
+      );
+      const {status} = await tracker.tryPost({sos: true});
+      await rowsOf(db, 'drop function no_room cascade');
+      expect([status, await health()]).toEqual([503, 503]);
+    };
+
+    await failOnce();
+    expect(await tracker.alerts()).toEqual([]);
+    await tracker.tryPost({deviceId: newDeviceId()});
+    expect(await health()).toBe(503);
+    await tracker.post();
+    expect(await health()).toBe(200);
+
+    await failOnce();
+    clock.advance(30 * SECOND_MS);
+    expect(await health()).toBe(200);
+  });
+
   test('overload is refused at once, and an SOS goes ahead of the queue', async () => {
     const calling = await parent.addTracker();
     const finished = [];

@@ -102,7 +102,7 @@ describe('two servers on one clock', () => {
     const start = live.cursor();
     const {posted} = await one.services.db.transaction().execute(async db => {
       const at = clock();
-      await insertAlerts(db, [
+      await insertAlerts([
         {
           id: randomUUID(),
           trackerId: slow.id,
@@ -112,7 +112,7 @@ describe('two servers on one clock', () => {
           createdAt: at,
           fix: null,
         },
-      ]);
+      ]).execute(db);
       let isAnswered = false;
       const posting = postTo(two, quick, {sos: true}).then(
         () => (isAnswered = true),

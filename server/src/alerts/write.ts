@@ -1,6 +1,7 @@
 import type {Alert, LateRing, RaisedAlert} from '@child-gps-tracker/core';
 import {sql} from 'kysely';
 import type {UserScope} from '../access';
+import type {Write} from '../database/pipelined';
 import type {Db} from '../database/schema';
 import {toDate} from '../database/times';
 import {ApiError} from '../errors';
@@ -11,10 +12,7 @@ const DELETE_AT_ONCE = 1000;
 export type TrackerAlert = RaisedAlert & {trackerId: string; createdAt: number};
 
 /** Numbers them in the order given. */
-export async function insertAlerts(
-  db: Db,
-  alerts: TrackerAlert[],
-): Promise<void> {
+export function insertAlerts(alerts: TrackerAlert[]): Write {
   const rows = alerts.map(({fix, geofence, ...alert}) => ({
     id: alert.id,
     tracker_id: alert.trackerId,
@@ -31,17 +29,14 @@ export async function insertAlerts(
     rung_at: toDate(alert.rungAt),
     created_at: toDate(alert.createdAt),
   }));
-  await sql`insert into alert
-    select * from json_populate_recordset(null::alert, ${JSON.stringify(rows)})`.execute(
-    db,
-  );
+  return sql`insert into alert
+    select * from json_populate_recordset(null::alert, ${JSON.stringify(rows)})`;
 }
 
-export async function ringAlerts(db: Db, lateRings: LateRing[]): Promise<void> {
-  await sql`update alert set rung_at = to_timestamp(ring."rungAt" / 1000)
+export const ringAlerts = (lateRings: LateRing[]): Write =>
+  sql`update alert set rung_at = to_timestamp(ring."rungAt" / 1000)
     from json_to_recordset(${JSON.stringify(lateRings)}) as ring("alertId" uuid, "rungAt" float8)
-    where alert.id = ring."alertId"`.execute(db);
-}
+    where alert.id = ring."alertId"`;
 
 /** The first acknowledgement stands; later ones get it back unchanged. */
 export async function acknowledge(

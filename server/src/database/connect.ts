@@ -1,5 +1,10 @@
 import type {Socket} from 'node:net';
-import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+} from 'kysely';
 import pg from 'pg';
 import type {Db} from './schema';
 
@@ -37,12 +42,16 @@ function hangUpOnSilence(pool: pg.Pool, patienceMs: number) {
 }
 
 /** Without `patienceMs`, a statement may take as long as it needs. */
-export function connect(
+export function openPool(
   address: Address,
   connections: number,
-  {patienceMs}: {patienceMs?: number} = {},
-): Db {
-  const pool = new pg.Pool({...clientConfig(address), max: connections});
+  {patienceMs, pipeline}: {patienceMs?: number; pipeline?: boolean} = {},
+): pg.Pool {
+  const pool = new pg.Pool({
+    ...clientConfig(address),
+    max: connections,
+    pipeline,
+  });
   // A lost connection fails its query and leaves the pool. Unheard, the same
   // event would also end the process.
   const ignore = () => {};
@@ -50,14 +59,25 @@ export function connect(
   if (patienceMs) {
     hangUpOnSilence(pool, patienceMs);
   }
-  return new Kysely({
+  return pool;
+}
+
+export const dbOver = (pool: PostgresPool): Db =>
+  new Kysely({
     dialect: new PostgresDialect({pool}),
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
   });
-}
+
+export const connect = (address: Address, connections: number) =>
+  dbOver(openPool(address, connections));
 
 /** Connection, resources, shutdown, I/O, deadlock, a read-only standby, no access. */
 const OUTAGE_CODES = /^(08|53|57|58|40|25006|25P03|55P03|28|3D|XX)/;
+
+/** Resources, I/O, a read-only standby: the database answers, but takes nothing in. */
+export const isUnwritable = (error: unknown) =>
+  error instanceof pg.DatabaseError &&
+  /^(53[124]|58|25006|XX)/.test(error.code ?? '');
 
 /** True if trying again later may work: the fault is not the request's. */
 export function isOutage(error: unknown): boolean {

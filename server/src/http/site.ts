@@ -3,6 +3,7 @@ import type {ServerConfig} from '@child-gps-tracker/core';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import {sql} from 'kysely';
+import {ApiError} from '../errors';
 import {WEB_ROOT} from '../paths';
 import type {Services} from '../services';
 import type {Settings} from '../settings';
@@ -36,7 +37,7 @@ export const protectPages = (app: Api, {tileUrl}: Settings) =>
     referrerPolicy: {policy: 'origin'},
   });
 
-export async function siteRoutes(app: Api, {settings, db}: Services) {
+export async function siteRoutes(app: Api, {settings, db, ingest}: Services) {
   await app.register(staticFiles, {
     root: WEB_ROOT,
     preCompressed: true,
@@ -56,6 +57,12 @@ export async function siteRoutes(app: Api, {settings, db}: Services) {
     {schema: {summary: 'Readiness', security: []}},
     async () => {
       await sql`select 1`.execute(db);
+      if (ingest.isFailing) {
+        throw new ApiError(
+          'unavailable',
+          "Points cannot be stored, and the disk may be full. The cause is in the server's log.",
+        );
+      }
       return {status: 'ok'};
     },
   );

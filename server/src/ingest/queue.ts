@@ -1,10 +1,14 @@
-import {isOutage} from '../database/connect';
+import {SECOND_MS} from '@child-gps-tracker/core';
+import {isOutage, isUnwritable} from '../database/connect';
 import {ApiError} from '../errors';
+import type {Clock} from '../services';
 import type {Arrival, Recorder, Verdict} from './recorder';
 
 const MAX_BATCH = 1000;
 /** Past this, waiting would only add delay: the tracker cloud should retry. */
 export const MAX_WAITING = 5000;
+/** A load balancer sends a failing server no points, so it must get well without one. */
+const FAILING_FOR_MS = 30 * SECOND_MS;
 
 type Waiting = Arrival & {
   resolve: (verdict: Verdict) => void;
@@ -15,8 +19,17 @@ type Waiting = Arrival & {
 export class IngestQueue {
   private waiting: Waiting[] = [];
   private isDraining = false;
+  private failedAt = -Infinity;
 
-  constructor(private readonly recorder: Pick<Recorder, 'recordPoints'>) {}
+  constructor(
+    private readonly recorder: Pick<Recorder, 'recordPoints'>,
+    private readonly clock: Clock,
+  ) {}
+
+  /** The database refused the latest points. On a full disk it does, and still answers reads. */
+  get isFailing(): boolean {
+    return this.clock() - this.failedAt < FAILING_FOR_MS;
+  }
 
   /** Settles once the point and its alerts are on disk. An SOS is never turned away. */
   submit({report, arrivedAt}: Arrival): Promise<Verdict> {
@@ -61,8 +74,14 @@ export class IngestQueue {
   private async commit(batch: Waiting[]): Promise<void> {
     try {
       const verdicts = await this.recorder.recordPoints(batch);
+      if (verdicts.includes('stored')) {
+        this.failedAt = -Infinity;
+      }
       verdicts.forEach((verdict, i) => batch[i]?.resolve(verdict));
     } catch (error) {
+      if (isUnwritable(error)) {
+        this.failedAt = this.clock();
+      }
       if (batch.length === 1 || isOutage(error)) {
         batch.forEach(({reject}) => reject(error));
         return;

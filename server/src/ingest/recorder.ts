@@ -5,11 +5,13 @@ import {
   judgeTime,
   type Report,
 } from '@child-gps-tracker/core';
+import type pg from 'pg';
+import {readThenWrite} from '../database/pipelined';
 import type {Db} from '../database/schema';
 import {addDays, dayOf} from '../positions/days';
 import {readFixes} from '../positions/read';
 import {Changes} from './changes';
-import {saveChanges} from './save';
+import {writesOf} from './save';
 import {TrackerStates, type StoredState} from './states';
 
 export type Arrival = {report: Report; arrivedAt: number};
@@ -20,7 +22,7 @@ export class Recorder {
   private readonly states = new TrackerStates();
   private readonly knownDays = new Set<number>();
 
-  constructor(private readonly db: Db) {}
+  constructor(private readonly pool: pg.Pool) {}
 
   /** Judges the points in the order given, and gives a verdict for each. */
   recordPoints(arrivals: Arrival[]): Promise<Verdict[]> {
@@ -90,7 +92,7 @@ export class Recorder {
   ): Promise<Result> {
     const changes = new Changes();
     const newDays = new Set<number>();
-    const result = await this.db.transaction().execute(async db => {
+    const {result} = await readThenWrite(this.pool, async db => {
       const judged = await judge(
         await this.states.lock(db, deviceIds),
         changes,
@@ -104,8 +106,7 @@ export class Recorder {
       if (newDays.size > 0) {
         await addDays(db, [...newDays]);
       }
-      await saveChanges(db, changes);
-      return judged;
+      return {result: judged, writes: writesOf(changes)};
     });
     this.states.remember(changes.savedStates());
     newDays.forEach(day => this.knownDays.add(day));

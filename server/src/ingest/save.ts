@@ -1,7 +1,8 @@
+import type {WatchedGeofence} from '@child-gps-tracker/core';
 import {sql} from 'kysely';
 import {insertAlerts, ringAlerts} from '../alerts/write';
 import {notifySql, trackerNotices} from '../database/notices';
-import type {Db} from '../database/schema';
+import type {Write} from '../database/pipelined';
 import {watchColumns} from '../geofences/rows';
 import type {Changes} from './changes';
 
@@ -43,37 +44,32 @@ const insertPositions = ({positions}: Changes) => sql`
     speed_kmh = coalesce(excluded.speed_kmh, old.speed_kmh),
     battery = coalesce(excluded.battery, old.battery)`;
 
-async function updateGeofences(db: Db, changes: Changes) {
-  const rows = changes
-    .changedGeofences()
-    .map(each => ({id: each.id, ...watchColumns(each)}));
-  if (rows.length > 0) {
-    await sql`
-      update geofence set
-        last_state = new."lastState", state_since = new."stateSince",
-        held_since = new."heldSince", ringing = new.ringing::jsonb,
-        deadline_at = new."deadlineAt", timer_at = new."timerAt"
-      from json_to_recordset(${JSON.stringify(rows)}) as new(
-        id uuid, "lastState" text, "stateSince" timestamptz, "heldSince" timestamptz,
-        ringing text, "deadlineAt" timestamptz, "timerAt" timestamptz)
-      where geofence.id = new.id`.execute(db);
-  }
+function updateGeofences(geofences: WatchedGeofence[]) {
+  const rows = geofences.map(each => ({id: each.id, ...watchColumns(each)}));
+  return sql`
+    update geofence set
+      last_state = new."lastState", state_since = new."stateSince",
+      held_since = new."heldSince", ringing = new.ringing::jsonb,
+      deadline_at = new."deadlineAt", timer_at = new."timerAt"
+    from json_to_recordset(${JSON.stringify(rows)}) as new(
+      id uuid, "lastState" text, "stateSince" timestamptz, "heldSince" timestamptz,
+      ringing text, "deadlineAt" timestamptz, "timerAt" timestamptz)
+    where geofence.id = new.id`;
 }
 
+const ifAny = <Item>(items: Item[], write: (items: Item[]) => Write) =>
+  items.length > 0 ? [write(items)] : [];
+
 /** A few statements, however many points there were. The trackers must be locked. */
-export async function saveChanges(db: Db, changes: Changes): Promise<void> {
-  if (changes.trackers.size === 0) {
-    return;
-  }
-  await sql`
-    with trackers as (${updateTrackers(changes)}), positions as (${insertPositions(changes)})
-    ${notifySql(trackerNotices([...changes.trackers.keys()]))}`.execute(db);
-  await updateGeofences(db, changes);
+export const writesOf = (changes: Changes): Write[] => [
+  ...ifAny(
+    [...changes.trackers.keys()],
+    ids => sql`
+      with trackers as (${updateTrackers(changes)}), positions as (${insertPositions(changes)})
+      ${notifySql(trackerNotices(ids))}`,
+  ),
+  ...ifAny(changes.changedGeofences(), updateGeofences),
   // Last, because writing an alert holds up other processes' alerts until commit.
-  if (changes.alerts.length > 0) {
-    await insertAlerts(db, changes.alerts);
-  }
-  if (changes.lateRings.length > 0) {
-    await ringAlerts(db, changes.lateRings);
-  }
-}
+  ...ifAny(changes.alerts, insertAlerts),
+  ...ifAny(changes.lateRings, ringAlerts),
+];
