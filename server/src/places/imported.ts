@@ -5,7 +5,7 @@ import {sql} from 'kysely';
 import type {Db} from '../database/schema';
 import type {Candidate, Search} from './candidate';
 import {ADDRESS_CELLS} from './cells';
-import {areasAround, havingAll} from './lexemes';
+import {areasAround, havingAll, startsOf, type Completions} from './lexemes';
 import {rank, type Ranked} from './rank';
 import {corrected, oneTypoFrom, worthLookingUp, type Term} from './terms';
 import {digitsOf, isNumber, numberKey} from './words';
@@ -14,6 +14,8 @@ type Row = Candidate & {streetId: number | null};
 
 const MAX_ROWS = 100;
 const ENOUGH_NEARBY = 12;
+const MAX_COMPLETIONS = 12;
+const LAST_CHARACTER = '\u{10ffff}';
 const STREETS_TRIED = 25;
 const NUMBERS_PER_STREET = 4;
 
@@ -81,13 +83,31 @@ async function addressesOn(db: Db, streets: Row[], terms: Term[]) {
   }));
 }
 
+async function completionsOf(db: Db, terms: Term[]): Promise<Completions> {
+  const {rows} = await sql<{start: string; words: string[]}>`
+    select start, array(
+      select word from place_word where word >= start and word < start || ${LAST_CHARACTER}
+      order by word limit ${MAX_COMPLETIONS + 1}
+    ) as words
+    from unnest(${terms.flatMap(startsOf)}::text[]) start`.execute(db);
+  return new Map(
+    rows
+      .filter(({words}) => words.length <= MAX_COMPLETIONS)
+      .map(({start, words}) => [start, words]),
+  );
+}
+
 export async function searchImported(
   db: Db,
   search: Search,
 ): Promise<Ranked[]> {
   const rows: Row[] = [];
+  const completions = await completionsOf(db, search.terms);
   for (const reading of readingsOf(search)) {
-    rows.push(...(await matchingNear(db, havingAll(reading), search.centre)));
+    const query = havingAll(reading, completions);
+    if (query !== null) {
+      rows.push(...(await matchingNear(db, query, search.centre)));
+    }
   }
   const places = rank(rows, search);
   const streets = places.filter(({streetId}) => streetId !== null);

@@ -20,7 +20,7 @@ export function indexEntryOf(place: Candidate) {
   ];
   const around = formsOf(surroundingsOf(place.label));
   return {
-    words: [...own, ...around].filter(word => !isNumber(word)),
+    words: [...own, ...around].filter(word => !/^\d/.test(word)),
     lexemes: [
       ...own.map(digitsOf),
       ...around.map(word => AROUND + digitsOf(word)),
@@ -31,14 +31,27 @@ export function indexEntryOf(place: Candidate) {
 
 const anyOf = (parts: string[]) => `(${parts.join('|')})`;
 
-const spellingsOf = ({word, synonyms, corrections}: Term) =>
-  isNumber(word)
-    ? [digitsOf(word)]
-    : [...synonyms, ...[word, ...corrections].map(start => `${start}:*`)];
+/** Every indexed word that begins with a start, for the starts that have few. */
+export type Completions = Map<string, string[]>;
 
-/** Places that have every term, and at least one of them in their name. */
-export function havingAll(terms: Term[]): string {
-  const spellings = terms.map(spellingsOf);
+export const startsOf = ({word, corrections}: Term) =>
+  isNumber(word) ? [] : [word, ...corrections];
+
+// For a prefix the index gathers every row first. Whole words let it skip.
+const spellingsOf = (term: Term, completions: Completions) => [
+  ...(isNumber(term.word) ? [digitsOf(term.word)] : term.synonyms),
+  ...startsOf(term).flatMap(start => completions.get(start) ?? `${start}:*`),
+];
+
+/** Places that have every term, and at least one of them in their name. Null if none can. */
+export function havingAll(
+  terms: Term[],
+  completions: Completions,
+): string | null {
+  const spellings = terms.map(term => spellingsOf(term, completions));
+  if (spellings.some(each => each.length === 0)) {
+    return null;
+  }
   const eachAnywhere = spellings.map(each =>
     anyOf([...each, ...each.map(spelling => AROUND + spelling)]),
   );

@@ -9,6 +9,7 @@ const DATE_LINE = {lat: -16.8, lng: 179.9999};
 const SCHOOL = north(2000);
 const CAMPUS = north(3000);
 const VILLAGE = {lat: 62.5, lng: 27};
+const LADDER = 'Zabcdefghijklmnopqrstuvw';
 
 const inHelsinki = {'addr:city': 'Helsinki'};
 const square = (middle, firstId) =>
@@ -48,6 +49,12 @@ const MAP = {
     named(north(200), 'Tea,\n Cakes\0& Co'),
     named(north(210), 'Lamp 17', {highway: 'street_lamp'}),
     named(north(20, SCHOOL), 'Kaisaniemen ala-aste', {amenity: 'school'}),
+    named(north(220), 'Tanssisali54'),
+    // Each start of the name begins one word fewer than the one before it.
+    ...Array.from({length: 20}, (_, index) =>
+      named(north(5000 + index * 500), `${LADDER.slice(0, 4 + index)}x`),
+    ),
+    named(north(230), LADDER),
     // More than one statement may return, with the nearest written last.
     ...Array.from({length: 400}, (_, index) =>
       named(north((400 - index) * 1000, TAMPERE), 'Ketjukioski'),
@@ -142,6 +149,15 @@ describe('search forgives', () => {
   ])('%s', async (_what, query, label) => {
     expect((await first(query)).label).toBe(label);
   });
+});
+
+test('a start finds its place, whether it begins many words or few', async () => {
+  for (let length = 4; length <= LADDER.length; length++) {
+    expect(await server.labels(LADDER.slice(0, length), CENTRE)).toContain(
+      `${LADDER}, Helsinki`,
+    );
+  }
+  expect((await first('tanssi')).label).toBe('Tanssisali54, Helsinki');
 });
 
 describe('house numbers', () => {

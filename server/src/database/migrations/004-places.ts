@@ -28,7 +28,7 @@ create table place_address (
 );
 create index on place_address (cell);
 
--- Every indexed word, to try the corrections of a typo against.
+-- Every indexed word, to complete a start with, and to try a typo's corrections against.
 create table place_word (word text collate "C" primary key);
 
 alter table place enable row level security;
