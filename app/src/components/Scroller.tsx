@@ -19,22 +19,26 @@ const Scroller = ({onPull, contentContainerStyle, ...rest}: Props) => (
     // So that a keyboard can scroll it even when it holds no control.
     tabIndex={Platform.OS === 'web' ? 0 : undefined}
     refreshControl={usePullToRefresh(onPull)}
-    contentContainerStyle={[styles.content, contentContainerStyle]}
+    contentContainerStyle={[
+      styles.margins,
+      styles.spaced,
+      contentContainerStyle,
+    ]}
     {...rest}
   />
 );
 
 const styles = StyleSheet.create({
-  content: {
+  spaced: {gap: space.m},
+  margins: {
     flexGrow: 1,
-    gap: space.m,
     paddingHorizontal: space.l,
     paddingTop: space.xs,
     paddingBottom: space.l,
   },
 });
 
-/** The same spacing, for a `FlatList`. */
-export const listContent = styles.content;
+/** The same margins, for what takes a scroller's place. */
+export const contentMargins = styles.margins;
 
 export default Scroller;

@@ -1,17 +1,14 @@
 import {isPinned, type Alert} from '@child-gps-tracker/core';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
 import {alertApi} from '../../api/alerts';
-import {space} from '../../assets/theme';
 import AlertRow from '../../components/AlertRow';
 import Button from '../../components/Button';
 import Empty from '../../components/Empty';
 import LinkBanner from '../../components/LinkBanner';
+import List from '../../components/List';
 import NotLoaded from '../../components/NotLoaded';
 import Screen from '../../components/Screen';
-import {listContent} from '../../components/Scroller';
-import {usePullToRefresh} from '../../components/usePullToRefresh';
 import {useServices} from '../../contexts/ServicesContext';
 import type {ScreenProps} from '../../routes';
 import {selectAlerts} from '../../store/alerts';
@@ -25,7 +22,6 @@ const Alerts = ({navigation}: ScreenProps<'Alerts'>) => {
   const all = useAppSelector(selectAlerts);
   const {isLoaded, failure, loadedTo} = useAppSelector(({alerts}) => alerts);
   const [loadPage, {isFetching, isError}] = alertApi.useLazyInboxPageQuery();
-  const refreshControl = usePullToRefresh(refresh.inbox);
   const entries = useMemo(
     () =>
       foldAlerts(
@@ -51,24 +47,22 @@ const Alerts = ({navigation}: ScreenProps<'Alerts'>) => {
   return (
     <Screen tab="Alerts" title={t('inbox.title')}>
       <LinkBanner />
-      <FlatList
-        data={entries}
+      <List
+        items={entries}
         // By its oldest alert, so that a run stays open as it grows.
-        keyExtractor={entry => (entry[entry.length - 1] ?? entry[0]).id}
-        renderItem={({item}) =>
+        keyOf={entry => (entry[entry.length - 1] ?? entry[0]).id}
+        renderRow={item =>
           item.length > 1 ? (
             <FoldedRow run={item} onOpen={open} />
           ) : (
             <AlertRow alert={item[0]} onPress={() => open(item[0])} />
           )
         }
-        initialNumToRender={14}
-        contentContainerStyle={[listContent, styles.rows]}
-        refreshControl={refreshControl}
+        onPull={refresh.inbox}
         onEndReached={() =>
           loadedTo !== null && !isFetching && !isError && loadOlder()
         }
-        ListEmptyComponent={
+        empty={
           isLoaded ? (
             <Empty
               icon="bell-outline"
@@ -79,7 +73,7 @@ const Alerts = ({navigation}: ScreenProps<'Alerts'>) => {
             <NotLoaded error={failure} onRetry={refresh.inbox} />
           )
         }
-        ListFooterComponent={
+        footer={
           loadedTo === null ? null : (
             <Button
               look="plain"
@@ -93,9 +87,5 @@ const Alerts = ({navigation}: ScreenProps<'Alerts'>) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  rows: {gap: space.s},
-});
 
 export default Alerts;

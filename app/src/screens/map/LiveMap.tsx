@@ -1,16 +1,16 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {space} from '../../assets/theme';
 import AlertRow from '../../components/AlertRow';
 import Button from '../../components/Button';
 import Empty from '../../components/Empty';
 import IconButton from '../../components/IconButton';
 import LinkBanner from '../../components/LinkBanner';
+import List from '../../components/List';
 import NotLoaded from '../../components/NotLoaded';
 import Screen from '../../components/Screen';
-import Scroller, {listContent} from '../../components/Scroller';
-import {usePullToRefresh} from '../../components/usePullToRefresh';
+import Scroller, {contentMargins} from '../../components/Scroller';
 import {useServices} from '../../contexts/ServicesContext';
 import type {ScreenProps} from '../../routes';
 import {useAppSelector} from '../../store/hooks';
@@ -28,7 +28,6 @@ const LiveMap = ({navigation, route}: ScreenProps<'Map'>) => {
   const alert = useAppSelector(
     ({alerts}) => alerts.entities[route.params?.alertId ?? ''],
   );
-  const refreshControl = usePullToRefresh(refresh.trackers);
 
   const open = useCallback(
     (trackerId: string) => navigation.navigate('TrackerDetail', {trackerId}),
@@ -83,7 +82,7 @@ const LiveMap = ({navigation, route}: ScreenProps<'Map'>) => {
         <>
           <TrackersMap alert={alert} onOpen={open} onShowAll={closeAlert} />
           {alert ? (
-            <View style={[listContent, styles.rows, styles.hugging]}>
+            <View style={[contentMargins, styles.rows, styles.hugging]}>
               <AlertRow
                 alert={alert}
                 note={alert.lat === null && t('inbox.noPosition')}
@@ -97,14 +96,13 @@ const LiveMap = ({navigation, route}: ScreenProps<'Map'>) => {
               />
             </View>
           ) : (
-            <FlatList
-              data={ids}
-              keyExtractor={id => id}
-              renderItem={({item}) => <TrackerRow id={item} onOpen={open} />}
-              refreshControl={refreshControl}
-              windowSize={5}
+            <List
+              items={ids}
+              keyOf={id => id}
+              renderRow={id => <TrackerRow id={id} onOpen={open} />}
+              onPull={refresh.trackers}
               style={[styles.hugging, styles.list]}
-              contentContainerStyle={[listContent, styles.rows]}
+              contentContainerStyle={styles.rows}
             />
           )}
         </>
@@ -116,7 +114,7 @@ const LiveMap = ({navigation, route}: ScreenProps<'Map'>) => {
 const styles = StyleSheet.create({
   hugging: {flexGrow: 0},
   list: {maxHeight: '40%'},
-  rows: {gap: space.s, paddingTop: space.m, paddingBottom: space.m},
+  rows: {paddingTop: space.m, paddingBottom: space.m},
 });
 
 export default LiveMap;
