@@ -1,14 +1,23 @@
 import {DAY_MS} from '@child-gps-tracker/core';
-import {afterAll, beforeAll, expect, test} from 'vitest';
+import {afterAll, beforeAll, describe, expect, test} from 'vitest';
+import {argon2Passwords} from '../src/accounts/passwords';
 import {PASSWORD} from './support/client';
 import {tablesHolding} from './support/database';
 import {startStandIn, stoppedClock} from './support/standIn';
 import {openStream} from './support/stream';
 
 const clock = stoppedClock('2026-06-01T08:00Z');
+const duringNextCheck = [];
+const passwords = {
+  ...argon2Passwords,
+  async verify(hash, password) {
+    await duringNextCheck.pop()?.();
+    return argon2Passwords.verify(hash, password);
+  },
+};
 let server;
 
-beforeAll(async () => (server = await startStandIn({clock})));
+beforeAll(async () => (server = await startStandIn({clock, passwords})));
 afterAll(() => server.close());
 
 const signIn = (email, password = PASSWORD) =>
@@ -165,4 +174,41 @@ test('a session ends after 90 days without use, and an open stream is use', asyn
     200, 200,
   ]);
   await stream.settle();
+});
+
+describe('while a password is being checked', () => {
+  const changeTo = password => ({password, currentPassword: PASSWORD});
+
+  test.each([
+    ['a new password', 'PATCH', changeTo('a new password')],
+    ['deleting the account', 'DELETE', {password: PASSWORD}],
+  ])(
+    '%s leaves that sign-in without a session',
+    async (_what, method, body) => {
+      const parent = await server.signUp();
+      duringNextCheck.push(() => parent.must(method, '/me', body));
+      expect(await signIn(parent.user.email)).toMatchObject({
+        status: 401,
+        body: {code: 'wrong_credentials'},
+      });
+    },
+  );
+
+  test("a new password is not undone by another session's change", async () => {
+    const parent = await server.signUp();
+    const {email} = parent.user;
+    const {token} = (await signIn(email)).body;
+    duringNextCheck.push(() =>
+      parent.must('PATCH', '/me', changeTo('the first one')),
+    );
+    const late = await server.call(
+      'PATCH',
+      '/me',
+      token,
+      changeTo('the second one'),
+    );
+    expect(late.status).toBe(401);
+    expect(await statusOf(parent)).toBe(200);
+    expect((await signIn(email, 'the first one')).status).toBe(200);
+  });
 });

@@ -11,7 +11,12 @@ import type {Db, Row} from '../database/schema';
 import {ApiError} from '../errors';
 import {purgeRemovedTrackers} from '../positions/retention';
 import type {Services} from '../services';
-import {endSessionsOf, startSession, type ActiveSession} from './sessions';
+import {
+  endSessionsOf,
+  sessionExists,
+  startSession,
+  type ActiveSession,
+} from './sessions';
 
 const toUser = (row: Row<'account'>): User => ({
   id: row.id,
@@ -41,6 +46,21 @@ const readAccount = (db: Db, id: string) =>
 export const readUser = async (db: Db, id: string) =>
   toUser(await readAccount(db, id));
 
+const wrongCredentials = () =>
+  new ApiError('wrong_credentials', 'The email or the password is wrong.');
+
+async function sessionFor(
+  db: Db,
+  account: Row<'account'>,
+  now: number,
+): Promise<Session> {
+  const token = await startSession(db, account, now);
+  if (!token) {
+    throw wrongCredentials();
+  }
+  return {token, user: toUser(account)};
+}
+
 export async function signUp(
   {db, clock, passwords}: Services,
   {email, password, displayName}: SignUp,
@@ -55,10 +75,7 @@ export async function signUp(
       () =>
         new ApiError('email_taken', 'email already has an account.', 'email'),
     );
-  return {
-    token: await startSession(db, account.id, clock()),
-    user: toUser(account),
-  };
+  return sessionFor(db, account, clock());
 }
 
 export async function signIn(
@@ -67,15 +84,9 @@ export async function signIn(
 ): Promise<Session> {
   const account = await findAccount(db, email);
   if (!(await passwords.verify(account?.passwordHash, password)) || !account) {
-    throw new ApiError(
-      'wrong_credentials',
-      'The email or the password is wrong.',
-    );
+    throw wrongCredentials();
   }
-  return {
-    token: await startSession(db, account.id, clock()),
-    user: toUser(account),
-  };
+  return sessionFor(db, account, clock());
 }
 
 export async function confirmPassword(
@@ -103,6 +114,10 @@ export const setPasswordHash = (
       .set({passwordHash})
       .where('id', '=', userId)
       .execute();
+    // Another change came first and ended that session. This one must not undo it.
+    if (keptSessionId && !(await sessionExists(db, keptSessionId))) {
+      throw new ApiError('unauthorized', 'The session has ended. Sign in.');
+    }
     await endSessionsOf(db, userId, keptSessionId);
   });
 

@@ -1,7 +1,7 @@
 import {createHash, randomBytes} from 'node:crypto';
 import {DAY_MS, HOUR_MS} from '@child-gps-tracker/core';
 import {sql} from 'kysely';
-import type {Db} from '../database/schema';
+import type {Db, Row} from '../database/schema';
 
 export type ActiveSession = {id: string; userId: string};
 
@@ -11,17 +11,22 @@ const NOTE_USE_EVERY_MS = HOUR_MS;
 
 const hashOf = (token: string) => createHash('sha256').update(token).digest();
 
+/**
+ * Gives no token if the password has changed since `account` was read. The lock
+ * makes a change either come first, or see this session and end it.
+ */
 export async function startSession(
   db: Db,
-  userId: string,
+  account: Pick<Row<'account'>, 'id' | 'passwordHash'>,
   now: number,
-): Promise<string> {
+): Promise<string | undefined> {
   const token = randomBytes(32).toString('base64url');
-  await db
-    .insertInto('session')
-    .values({tokenHash: hashOf(token), userId, lastUsedAt: new Date(now)})
-    .execute();
-  return token;
+  const {numAffectedRows} = await sql`
+    insert into session (token_hash, user_id, last_used_at)
+    select ${hashOf(token)}, id, ${new Date(now)} from account
+    where id = ${account.id} and password_hash = ${account.passwordHash}
+    for share`.execute(db);
+  return numAffectedRows ? token : undefined;
 }
 
 export const noteUse = (db: Db, ids: string[], now: number) =>
