@@ -2,13 +2,13 @@ import {PassThrough, pipeline, type Readable} from 'node:stream';
 import {setImmediate} from 'node:timers/promises';
 import {HOUR_MS, type Position} from '@child-gps-tracker/core';
 import type {Db} from '../database/schema';
-import {readPositions, type Range} from './read';
+import {readPositions, type Packed, type Range} from './read';
 
 const SLICE_MS = 6 * HOUR_MS;
 /** About a millisecond's work, and under the size at which V8 allocates slowly. */
 const POSITIONS_AT_ONCE = 400;
 
-type OnSlice = (positions: Position[]) => void;
+type OnSlice = (positions: Packed<Position>) => void;
 
 export async function readInSlices(
   db: Db,
@@ -22,7 +22,7 @@ export async function readInSlices(
   }
 }
 
-async function* toJsonArray(slices: AsyncIterable<Position[]>) {
+async function* toJsonArray(slices: AsyncIterable<Packed<Position>>) {
   let before = '[';
   for await (const positions of slices) {
     for (let i = 0; i < positions.length; i += POSITIONS_AT_ONCE) {

@@ -6,6 +6,12 @@ import {timestampsInOrder} from './timestamps';
 /** `from` is included, `to` is not. */
 export type Range = {from: number; to: number};
 
+/** Rows that are unpacked only when asked for, so the next query need not wait on that. */
+export type Packed<Item> = {
+  length: number;
+  slice: (start: number, end: number) => Item[];
+};
+
 // Thousands of rows travel as one packed value, several times faster than as
 // rows of text. Times are microseconds since 2000, and -1 stands for null.
 const POSTGRES_EPOCH_MS = Date.UTC(2000, 0, 1);
@@ -44,25 +50,33 @@ async function readPacked<Item>(
   {from, to}: Range,
   layout: {bytes: number; columns: RawBuilder<unknown>},
   unpack: (view: DataView, offset: number) => Item,
-): Promise<Item[]> {
+): Promise<Packed<Item>> {
   // Ordered inside, the index gives the order. The aggregate would sort again.
-  const {rows} = await sql<{packed: Buffer | null}>`
-    select string_agg(${layout.columns}, '') as packed from (
+  const {rows} = await sql<{packed: string | null}>`
+    select encode(string_agg(${layout.columns}, ''), 'base64') as packed from (
       select * from position
       where tracker_id = ${trackerId}
         and recorded_at >= ${new Date(from)} and recorded_at < ${new Date(to)}
       order by recorded_at
     ) as position`.execute(db);
-  const packed = rows[0]?.packed ?? Buffer.alloc(0);
+  const packed = Buffer.from(rows[0]?.packed ?? '', 'base64');
   const view = new DataView(packed.buffer, packed.byteOffset, packed.length);
-  return Array.from({length: packed.length / layout.bytes}, (_, i) =>
-    unpack(view, i * layout.bytes),
-  );
+  const length = packed.length / layout.bytes;
+  return {
+    length,
+    slice(start, end) {
+      const items: Item[] = [];
+      for (let i = start; i < Math.min(end, length); i++) {
+        items.push(unpack(view, i * layout.bytes));
+      }
+      return items;
+    },
+  };
 }
 
 /** Oldest first. */
-export const readFixes = (db: Db, trackerId: string, range: Range) =>
-  readPacked(db, trackerId, range, FIX, unpackFix);
+export const readFixes = async (db: Db, trackerId: string, range: Range) =>
+  (await readPacked(db, trackerId, range, FIX, unpackFix)).slice(0, Infinity);
 
 /** Oldest first. */
 export function readPositions(db: Db, trackerId: string, range: Range) {
