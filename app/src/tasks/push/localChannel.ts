@@ -35,7 +35,7 @@ export function createLocalPushChannel(
   });
 
   const cursor = () => heardTo ?? getState().delivery.cursor;
-  const hasShown = ({id}: Alert) =>
+  const wasShown = ({id}: Alert) =>
     heardSosIds.has(id) || getState().delivery.shownSosIds.includes(id);
 
   function soundOf(alert: Alert): Notice['sound'] {
@@ -46,7 +46,7 @@ export function createLocalPushChannel(
       return 'sos';
     }
     // An acknowledgement silences the SOS, but a parent who missed it must still hear of it.
-    return hasShown(alert) ? 'quiet' : 'ringing';
+    return wasShown(alert) ? 'quiet' : 'ringing';
   }
 
   /** Promptly, so that a restart repeats nothing, but a backlog shares its writes. */
@@ -83,7 +83,7 @@ export function createLocalPushChannel(
       }
     };
     // An SOS jumps the queue, so it cannot wait for the cursor to reach it.
-    if (alert.type === 'sos' && !hasShown(alert)) {
+    if (alert.type === 'sos' && !wasShown(alert)) {
       heardSosIds.add(alert.id);
       shown.then(() => record(sosShown(alert.id)));
     }
@@ -155,7 +155,7 @@ export function createLocalPushChannel(
       const isRepeat =
         alert.type === 'sos' &&
         alert.acknowledgedAt === null &&
-        hasShown(alert);
+        wasShown(alert);
       if (!isRepeat) {
         deliver(alert, heard.revision);
       }
@@ -164,7 +164,7 @@ export function createLocalPushChannel(
     /** An SOS that nobody has acknowledged is news however old it is. */
     receivePinned() {
       selectPinned(getState())
-        .filter(alert => !hasShown(alert))
+        .filter(alert => !wasShown(alert))
         .reverse()
         .forEach(alert => deliver(alert, null));
     },
