@@ -68,6 +68,17 @@ const smallTargets = ({page}) =>
       .map(each => each.ariaLabel ?? each.textContent),
   );
 
+const titlesAtTheEdge = ({page}) =>
+  page.evaluate(() =>
+    [...document.querySelectorAll('h1')]
+      .filter(each => {
+        const {top} = each.getBoundingClientRect();
+        // One that is above the edge has been scrolled away.
+        return each.offsetParent && top >= 0 && top < 4;
+      })
+      .map(each => each.textContent),
+  );
+
 test('axe finds nothing serious on any screen', async () => {
   expect(await findings(seriousViolations)).toEqual([]);
 }, 180_000);
@@ -75,6 +86,7 @@ test('axe finds nothing serious on any screen', async () => {
 test('at 320 points every target suits a thumb, and nothing is cut off, with large text too', async () => {
   const check = async phone => [
     ...(await smallTargets(phone)),
+    ...(await titlesAtTheEdge(phone)),
     ...(await cutOffAt(1)(phone)),
     ...(await cutOffAt(1.4)(phone)),
   ];

@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: 56,
     paddingHorizontal: space.s,
+    paddingVertical: space.xs,
   },
   indented: {paddingLeft: space.l},
   title: {flex: 1},
