@@ -1,5 +1,11 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
-import {AppRegistry, Linking, Platform} from 'react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  AppRegistry,
+  Linking,
+  Platform,
+  RefreshControl,
+  Share,
+} from 'react-native';
 import {appState} from '../test/native/appState';
 import {backgroundService} from '../test/native/backgroundService';
 import {notifications, soundsFor} from '../test/native/notifications';
@@ -169,6 +175,16 @@ describe('Welcome', () => {
   });
 });
 
+async function open(name) {
+  await after(() =>
+    stack()[0].navigation.navigate(name, {
+      trackerId: 'tracker-1',
+      geofenceId: 'school',
+    }),
+  );
+  await after();
+}
+
 test.each([
   ['Map', /At School/],
   ['Alerts', /Mia left School/],
@@ -190,13 +206,36 @@ test.each([
   server.trackers = [aTracker({geofences: [geofence]})];
   server.raise();
   await drawSignedIn();
-  await after(() =>
-    stack()[0].navigation.navigate(name, {
-      trackerId: 'tracker-1',
-      geofenceId: 'school',
-    }),
-  );
-  await after();
+  await open(name);
   expect(routeNames().pop()).toBe(name);
   expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+});
+
+test.each([
+  ['Map', '/trackers'],
+  ['Alerts', '/alerts'],
+  ['TrackerDetail', '/trackers'],
+  ['Geofences', '/trackers'],
+  ['History', '/trackers/tracker-1/positions'],
+  ['Sharing', '/trackers/tracker-1/members'],
+])('pulling %s asks for %s, and spins until the answer', async (name, path) => {
+  await drawSignedIn();
+  await open(name);
+  const control = () => screen.UNSAFE_getAllByType(RefreshControl).pop();
+  const asked = server.requestsFor(path).length;
+  act(() => control().props.onRefresh());
+  expect(control().props.refreshing).toBe(true);
+  await after();
+  expect(server.requestsFor(path).length).toBeGreaterThan(asked);
+  expect(control().props.refreshing).toBe(false);
+});
+
+test('a new invite opens the share sheet with its code', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValueOnce({});
+  await drawSignedIn();
+  await open('Sharing');
+  await press('Invite');
+  expect(share.mock.calls).toEqual([
+    [{message: expect.stringMatching(/Mia's tracker .* enter ABCD-2345\./)}],
+  ]);
 });

@@ -111,7 +111,7 @@ export class Server {
       this.openStream(exchange);
     } else {
       // Read now and delivered later, so that an answer can be out of date.
-      const text = JSON.stringify(this.bodyFor(exchange.url));
+      const text = JSON.stringify(this.bodyFor(exchange));
       setTimeout(() => exchange.answer(200, text), this.latencyMs);
     }
   }
@@ -145,7 +145,7 @@ export class Server {
       .sort((a, b) => b.sequence - a.sequence);
   }
 
-  bodyFor({pathname, searchParams}) {
+  bodyFor({method, url: {pathname, searchParams}}) {
     const parts = pathname.split('/');
     const routes = {
       signin: () => ({token: TOKEN, user: aUser()}),
@@ -176,7 +176,8 @@ export class Server {
         alerts: [],
       }),
       members: () => [],
-      invites: () => [],
+      invites: () =>
+        method === 'POST' ? {code: 'ABCD2345', expiresAt: iso()} : [],
       search: () => [],
     };
     return routes[parts[parts.length - 1]]();
